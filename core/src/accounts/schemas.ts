@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  dateSchema,
+  externalIdSchema,
+  idSchema,
+  timestampSchema,
+  USER_TIERS,
+} from '../schema';
+import { removeSeparators } from '../text';
+import { toTokyoDate, type Instant } from '../time';
+import { parseMobileNumber } from './phone';
+
+export const SMS_CODE_LENGTH = 6;
+export const SMS_CODE_TTL_SECONDS = 300;
+export const SMS_CODE_MAX_ATTEMPTS = 5;
+export const SMS_RESEND_DELAY_SECONDS = 60;
+
+const BIRTH_DATE_PATTERN =
+  /^(\d{4})(?:(\d{2})(\d{2})|\D+(\d{1,2})\D+(\d{1,2})日?)$/;
+
+/** Rewrites 19900401, 1990/4/1 and 1990年4月1日 as 1990-04-01. */
+function normalizeBirthDate(input: string): string {
+  const match = BIRTH_DATE_PATTERN.exec(input.normalize('NFKC').trim());
+  return match
+    ? match
+        .slice(1)
+        .filter(Boolean)
+        .map((part) => part.padStart(2, '0'))
+        .join('-')
+    : input;
+}
+
+export function isBirthDateInPast(birthDate: string, now: Instant): boolean {
+  return birthDate < toTokyoDate(now);
+}
+
+export const phoneSchema = z
+  .string()
+  .transform(parseMobileNumber)
+  .pipe(z.string('invalid_phone'));
+
+export const verificationCodeSchema = z
+  .string()
+  .transform(removeSeparators)
+  .pipe(
+    z
+      .string()
+      .regex(new RegExp(`^\\d{${SMS_CODE_LENGTH}}$`), 'sms_code_malformed')
+  );
+
+const birthDateSchema = z
+  .string()
+  .transform(normalizeBirthDate)
+  .refine((date) => dateSchema.safeParse(date).success, 'invalid_birth_date');
+
+const emailSchema = z
+  .string()
+  .max(254, 'invalid_email')
+  .transform((input) => input.normalize('NFKC').trim())
+  .pipe(z.email('invalid_email'));
+
+export const lightProfileSchema = z.object({ nickname: createTextSchema(30) });
+export const fullProfileSchema = z.object({
+  name: createTextSchema(60),
+  birthDate: birthDateSchema,
+  email: emailSchema,
+});
+export const profileChangesSchema = fullProfileSchema
+  .extend(lightProfileSchema.shape)
+  .partial();
+export type FullProfile = z.infer<typeof fullProfileSchema>;
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+
+export const phoneVerificationSchema = z.object({
+  phone: phoneSchema,
+  verificationCode: verificationCodeSchema,
+});
+export type PhoneVerification = z.infer<typeof phoneVerificationSchema>;
+
+export const deviceDetailsSchema = z.object({
+  installationId: externalIdSchema,
+  platform: createTextSchema(100).optional(),
+  model: createTextSchema(100).optional(),
+  osVersion: createTextSchema(100).optional(),
+  appVersion: createTextSchema(100).optional(),
+});
+export type DeviceDetails = z.infer<typeof deviceDetailsSchema>;
+
+export const userSchema = z.object({
+  id: idSchema,
+  phone: z.string(),
+  phoneVerifiedAt: timestampSchema,
+  tier: z.enum(USER_TIERS),
+  memberNo: z.string().nullable(),
+  nickname: z.string().nullable(),
+  name: z.string().nullable(),
+  email: z.string().nullable(),
+  birthDate: dateSchema.nullable(),
+  createdAt: timestampSchema,
+  deletedAt: timestampSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;

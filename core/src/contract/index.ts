@@ -1,0 +1,4 @@
+export * from './errorCodes';
+export * from './routeTable';
+export * from './socketEvents';
+export * from './systemRoutes';

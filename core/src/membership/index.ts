@@ -1,0 +1,4 @@
+export * from './benefitSchemas';
+export * from './memberNo';
+export * from './points';
+export * from './schemas';

@@ -1,0 +1,2 @@
+export * from './paymentRange';
+export * from './schemas';

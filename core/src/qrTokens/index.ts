@@ -1,0 +1,2 @@
+export * from './qrPayloads';
+export * from './schemas';

@@ -1,0 +1,2 @@
+export * from './invoiceRules';
+export * from './schemas';

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { createTextSchema, slugSchema } from '../schema';
+
+export const MIN_SHOP_AMOUNT_YEN = 1;
+export const MAX_SHOP_AMOUNT_YEN = 500_000;
+
+const TYPED_AMOUNT_PATTERN = /^[¥\\]?\s*(\d+|\d{1,3}(?:,\d{3})+)\s*円?$/;
+
+/** Parses an amount as people type it, such as "１，２５０", "¥1,250" or "1250円". Returns null for anything else. */
+export function parseYenAmount(input: string): number | null {
+  const digits = TYPED_AMOUNT_PATTERN.exec(input.normalize('NFKC').trim())?.[1];
+  return digits === undefined ? null : Number(digits.replace(/,/g, ''));
+}
+
+export const shopAmountSchema = z
+  .union(
+    [z.number(), z.string().transform(parseYenAmount)],
+    'shop_amount_invalid'
+  )
+  .pipe(
+    z
+      .int('shop_amount_invalid')
+      .min(MIN_SHOP_AMOUNT_YEN, 'shop_amount_invalid')
+      .max(MAX_SHOP_AMOUNT_YEN, 'shop_amount_invalid')
+  );
+
+export const shopInputSchema = z.object({
+  name: createTextSchema(100),
+  nameEn: createTextSchema(100).nullable().default(null),
+  address: createTextSchema(200).nullable().default(null),
+  addressEn: createTextSchema(200).nullable().default(null),
+});
+
+export const shopSchema = shopInputSchema.extend({ id: slugSchema });
+export type Shop = z.infer<typeof shopSchema>;
