@@ -1,0 +1,61 @@
+import type { Table } from './Table';
+import { TABLE_NAMES, type RowTypes, type TableName } from './tables';
+
+export type Tables = { readonly [Name in TableName]: Table<RowTypes[Name]> };
+
+export interface Transaction extends Tables {
+  /** Runs callback once the transaction has committed, and never after a rollback. */
+  afterCommit(callback: () => void): void;
+}
+
+export interface Store extends Tables {
+  /** Commits when operation resolves and rolls back when it rejects. operation must use only its transaction. */
+  runTransaction<Result>(
+    operation: (transaction: Transaction) => Promise<Result>
+  ): Promise<Result>;
+}
+
+export type TableFactory = (name: TableName) => Table<Record<string, unknown>>;
+
+/** Runs operation atomically on the tables that its factory creates. */
+export type TransactionRunner = <Result>(
+  operation: (createTable: TableFactory) => Promise<Result>
+) => Promise<Result>;
+
+/** Exposes each table as a property, created on access because a transaction uses few of them. */
+class TableSet {
+  constructor(private readonly createTable: TableFactory) {}
+
+  static {
+    for (const name of TABLE_NAMES) {
+      Object.defineProperty(this.prototype, name, {
+        get(this: TableSet) {
+          return this.createTable(name);
+        },
+      });
+    }
+  }
+}
+
+function createTables(createTable: TableFactory): Tables {
+  return new TableSet(createTable) as TableSet & Tables;
+}
+
+export function createStore(
+  createTable: TableFactory,
+  runAtomically: TransactionRunner
+): Store {
+  const runTransaction: Store['runTransaction'] = async (operation) => {
+    const callbacks: (() => void)[] = [];
+    const afterCommit: Transaction['afterCommit'] = (callback) =>
+      callbacks.push(callback);
+    const result = await runAtomically((createTransactionTable) =>
+      operation(
+        Object.assign(createTables(createTransactionTable), { afterCommit })
+      )
+    );
+    callbacks.forEach((callback) => callback());
+    return result;
+  };
+  return Object.assign(createTables(createTable), { runTransaction });
+}

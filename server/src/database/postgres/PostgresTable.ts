@@ -1,0 +1,160 @@
+import {
+  listConditions,
+  type FindOptions,
+  type Table,
+  type Where,
+} from '../Table';
+import type { WhereShape } from './buildStatement';
+import { executeStatement, type Connection } from './executeStatement';
+
+type Row = Record<string, unknown>;
+
+/** Collects a statement's values. Each method returns its argument with parameter indexes in place of values. */
+class ParameterList {
+  readonly values: unknown[] = [];
+
+  addValue(value: unknown): number {
+    return this.values.push(value);
+  }
+
+  addWhere(where: Where<Row>): WhereShape {
+    return listConditions(where).map(({ column, operator, value }) => [
+      column,
+      operator,
+      value === null ? null : this.addValue(value),
+    ]);
+  }
+
+  addRow(row: Row): Record<string, number> {
+    const indexes: Record<string, number> = {};
+    for (const [column, value] of Object.entries(row)) {
+      // Array columns are jsonb; pg would send a PostgreSQL array literal.
+      indexes[column] = this.addValue(
+        Array.isArray(value) ? JSON.stringify(value) : value
+      );
+    }
+    return indexes;
+  }
+}
+
+export class PostgresTable implements Table<Row> {
+  constructor(
+    private readonly connection: Connection,
+    private readonly table: string
+  ) {}
+
+  async findOne(
+    where: Where<Row>,
+    options?: FindOptions<Row>
+  ): Promise<Row | null> {
+    const [row] = await this.findMany(where, { ...options, limit: 1 });
+    return row ?? null;
+  }
+
+  async findMany(
+    where: Where<Row>,
+    options: FindOptions<Row> = {}
+  ): Promise<Row[]> {
+    const parameters = new ParameterList();
+    const { rows } = await executeStatement(
+      this.connection,
+      {
+        ...options,
+        kind: 'select',
+        table: this.table,
+        where: parameters.addWhere(where),
+        startAfter: options.startAfter?.map((value) =>
+          parameters.addValue(value)
+        ),
+      },
+      parameters.values
+    );
+    return rows;
+  }
+
+  count(where: Where<Row>): Promise<number> {
+    return this.aggregate(where);
+  }
+
+  sum(column: string, where: Where<Row>): Promise<number> {
+    return this.aggregate(where, column);
+  }
+
+  async insert(row: Row): Promise<void> {
+    await this.insertRows([row]);
+  }
+
+  async insertIfAbsent(row: Row): Promise<boolean> {
+    return (await this.insertRows([row], 'ignore')) > 0;
+  }
+
+  async upsert(
+    keyColumns: readonly string[],
+    rows: readonly Row[]
+  ): Promise<void> {
+    if (rows.length > 0) {
+      await this.insertRows(rows, keyColumns);
+    }
+  }
+
+  async update(where: Where<Row>, changes: Row): Promise<number> {
+    const parameters = new ParameterList();
+    const { rowCount } = await executeStatement(
+      this.connection,
+      {
+        kind: 'update',
+        table: this.table,
+        changes: parameters.addRow(changes),
+        where: parameters.addWhere(where),
+      },
+      parameters.values
+    );
+    return rowCount;
+  }
+
+  async delete(where: Where<Row>): Promise<number> {
+    const parameters = new ParameterList();
+    const { rowCount } = await executeStatement(
+      this.connection,
+      { kind: 'delete', table: this.table, where: parameters.addWhere(where) },
+      parameters.values
+    );
+    return rowCount;
+  }
+
+  private async aggregate(
+    where: Where<Row>,
+    sumColumn?: string
+  ): Promise<number> {
+    const parameters = new ParameterList();
+    const { rows } = await executeStatement(
+      this.connection,
+      {
+        kind: 'aggregate',
+        table: this.table,
+        sumColumn,
+        where: parameters.addWhere(where),
+      },
+      parameters.values
+    );
+    return Number(rows[0]?.total);
+  }
+
+  private async insertRows(
+    rows: readonly Row[],
+    onConflict?: 'ignore' | readonly string[]
+  ): Promise<number> {
+    const parameters = new ParameterList();
+    const { rowCount } = await executeStatement(
+      this.connection,
+      {
+        kind: 'insert',
+        table: this.table,
+        rows: rows.map((row) => parameters.addRow(row)),
+        onConflict,
+      },
+      parameters.values
+    );
+    return rowCount;
+  }
+}

@@ -1,0 +1,80 @@
+import type { ErrorCode } from '@komadome/core';
+import type { Tables, Transaction } from '../../database/Store';
+import type { Where } from '../../database/Table';
+import type { TokenSeriesRow } from '../../database/tables';
+import { requireFound } from '../../support/ApiError';
+import { generateId, generateSecret } from '../../support/identifiers';
+
+export type SeriesKey = Pick<TokenSeriesRow, 'id' | 'userId'>;
+
+export function findSeriesError(series: TokenSeriesRow): ErrorCode | null {
+  if (series.paymentId) {
+    return 'qr_token_used';
+  }
+  return series.endedAt ? 'qr_series_ended' : null;
+}
+
+export async function getSeries(
+  tables: Tables,
+  key: SeriesKey
+): Promise<TokenSeriesRow> {
+  return requireFound(await tables.tokenSeries.findOne(key));
+}
+
+export async function lockSeries(
+  transaction: Transaction,
+  id: string
+): Promise<TokenSeriesRow> {
+  return requireFound(
+    await transaction.tokenSeries.findOne({ id }, { lock: 'wait' }),
+    'qr_token_unknown'
+  );
+}
+
+/** paymentId is set when a scan ends the series. */
+export async function endSeries(
+  tables: Tables,
+  where: Where<TokenSeriesRow>,
+  now: Date,
+  paymentId: string | null = null
+): Promise<void> {
+  await tables.tokenSeries.update(
+    { ...where, endedAt: null },
+    { endedAt: now, paymentId }
+  );
+}
+
+/** Ends the user's open series. The user's row must be locked. */
+export async function startSeries(
+  transaction: Transaction,
+  fields: Pick<
+    TokenSeriesRow,
+    'userId' | 'authSessionId' | 'methodId' | 'ticketIds'
+  >,
+  now: Date
+): Promise<TokenSeriesRow> {
+  await endSeries(transaction, { userId: fields.userId }, now);
+  const series: TokenSeriesRow = {
+    ...fields,
+    id: generateId(),
+    tokenSeed: generateSecret(),
+    latestValidFrom: now,
+    paymentId: null,
+    lastRejection: null,
+    endedAt: null,
+  };
+  await transaction.tokenSeries.insert(series);
+  return series;
+}
+
+export async function recordRejection(
+  tables: Tables,
+  id: string,
+  code: ErrorCode,
+  now: Date
+): Promise<void> {
+  await tables.tokenSeries.update(
+    { id, endedAt: null },
+    { lastRejection: { code, at: now.toISOString() } }
+  );
+}

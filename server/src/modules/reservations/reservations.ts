@@ -1,0 +1,170 @@
+import {
+  findReservationWindowError,
+  getTokyoDayInterval,
+  RESERVATION_SLOT_MS,
+  toIsoTimestamp,
+  type FreeSlot,
+  type Reservation,
+  type TimeInterval,
+} from '@komadome/core';
+import type { Tables, Transaction } from '../../database/Store';
+import type { LotRow, PaymentRow, ReservationRow } from '../../database/tables';
+import { ApiError, requireFound } from '../../support/ApiError';
+import { generateId } from '../../support/identifiers';
+
+export function toReservation(
+  reservation: ReservationRow,
+  payment: PaymentRow
+): Reservation {
+  return {
+    ...reservation,
+    lotName: payment.purchase.payeeName,
+    lotNameEn: payment.purchase.payeeNameEn,
+    startAt: reservation.startAt.toISOString(),
+    endAt: reservation.endAt.toISOString(),
+    paymentId: payment.id,
+    isPaid: payment.paidAt !== null,
+    refundYen: payment.refundStatus ? payment.netYen : 0,
+  };
+}
+
+function toInterval({
+  startAt,
+  endAt,
+}: Pick<ReservationRow, 'startAt' | 'endAt'>): TimeInterval {
+  return { startMs: startAt.getTime(), endMs: endAt.getTime() };
+}
+
+function listOverlappingReservations(
+  tables: Tables,
+  lotId: string,
+  { startMs, endMs }: TimeInterval
+): Promise<ReservationRow[]> {
+  return tables.reservations.findMany({
+    lotId,
+    status: { ne: 'cancelled' },
+    endAt: { gt: new Date(startMs) },
+    startAt: { lt: new Date(endMs) },
+  });
+}
+
+function excludeBookedStalls(
+  lot: LotRow,
+  reservations: ReservationRow[],
+  { startMs, endMs }: TimeInterval
+): string[] {
+  const bookedStallNos = new Set(
+    reservations
+      .filter(
+        ({ startAt, endAt }) =>
+          startAt.getTime() < endMs && endAt.getTime() > startMs
+      )
+      .map(({ stallNo }) => stallNo)
+  );
+  return lot.reservableStallNos.filter(
+    (stallNo) => !bookedStallNos.has(stallNo)
+  );
+}
+
+/** Returns the reservable stalls that are free for the whole window. */
+export async function listFreeStallNos(
+  tables: Tables,
+  lot: LotRow,
+  window: TimeInterval
+): Promise<string[]> {
+  return excludeBookedStalls(
+    lot,
+    await listOverlappingReservations(tables, lot.id, window),
+    window
+  );
+}
+
+export async function listFreeSlots(
+  tables: Tables,
+  lot: LotRow,
+  date: string,
+  now: Date
+): Promise<FreeSlot[]> {
+  const day = getTokyoDayInterval(date);
+  const reservations = await listOverlappingReservations(tables, lot.id, day);
+  const slots: FreeSlot[] = [];
+  for (
+    let startMs = day.startMs;
+    startMs < day.endMs;
+    startMs += RESERVATION_SLOT_MS
+  ) {
+    const slot = { startMs, endMs: startMs + RESERVATION_SLOT_MS };
+    const freeStallNos = excludeBookedStalls(lot, reservations, slot);
+    // A slot past the 30-day limit stays listed, because a window that starts before the limit can include it.
+    if (
+      freeStallNos.length > 0 &&
+      findReservationWindowError(slot, now) !== 'reservation_in_past'
+    ) {
+      slots.push({
+        startAt: toIsoTimestamp(slot.startMs),
+        endAt: toIsoTimestamp(slot.endMs),
+        freeStallNos,
+      });
+    }
+  }
+  return slots;
+}
+
+/** Returns the stall's booked windows that end after entryAt, in order. */
+export async function listReservedIntervals(
+  tables: Tables,
+  { lotId, stallNo, entryAt }: { lotId: string; stallNo: string; entryAt: Date }
+): Promise<TimeInterval[]> {
+  const reservations = await tables.reservations.findMany(
+    { lotId, stallNo, status: { ne: 'cancelled' }, endAt: { gt: entryAt } },
+    { orderBy: ['startAt'] }
+  );
+  return reservations.map(toInterval);
+}
+
+/** The exclusion constraint decides a race; the loser tries the next stall. */
+export async function holdStall(
+  transaction: Transaction,
+  lot: LotRow,
+  booking: Pick<ReservationRow, 'userId' | 'startAt' | 'endAt' | 'priceYen'>
+): Promise<ReservationRow> {
+  for (const stallNo of await listFreeStallNos(
+    transaction,
+    lot,
+    toInterval(booking)
+  )) {
+    const reservation: ReservationRow = {
+      ...booking,
+      id: generateId(),
+      lotId: lot.id,
+      stallNo,
+      status: 'booked',
+      isAbandoned: false,
+    };
+    if (await transaction.reservations.insertIfAbsent(reservation)) {
+      return reservation;
+    }
+  }
+  throw new ApiError('slot_unavailable');
+}
+
+export async function lockReservation(
+  transaction: Transaction,
+  where: { id: string; userId?: string }
+): Promise<ReservationRow> {
+  return requireFound(
+    await transaction.reservations.findOne(where, { lock: 'wait' })
+  );
+}
+
+/** Frees the stall. A paid reservation that is already used or noShow keeps its status. */
+export async function markReservationCancelled(
+  transaction: Transaction,
+  id: string,
+  isAbandoned: boolean
+): Promise<void> {
+  await transaction.reservations.update(
+    isAbandoned ? { id } : { id, status: 'booked' },
+    { status: 'cancelled', isAbandoned }
+  );
+}

@@ -1,0 +1,62 @@
+import { toSinglePage } from '../../database/pagination';
+import { getLot } from '../../modules/lots/lots';
+import {
+  getMachineTransaction,
+  toMachineTransaction,
+} from '../../modules/machineTransactions/machineTransactions';
+import { listCurrentSessions } from '../../modules/parkingSessions/parkingSessions';
+import { getPayment } from '../../modules/payments/payments';
+import { payAtMachine } from '../../workflows/machine/payAtMachine';
+import { recordCashPayment } from '../../workflows/machine/recordCashPayment';
+import {
+  recordEntry,
+  recordExit,
+} from '../../workflows/machine/recordStallEvent';
+import { reverseMachineTransaction } from '../../workflows/machine/reverseMachineTransaction';
+import { createMachineQuote } from '../../workflows/parking/createQuote';
+import { describeSession } from '../../workflows/parking/priceSession';
+import type { HandlerGroup } from '../RouteHandlers';
+
+export const machineHandlers = {
+  recordEntry: async ({ caller, body }, context) =>
+    describeSession(context, await recordEntry(context, caller.lotId, body)),
+  async recordExit({ caller, body }, context) {
+    const session = await recordExit(context, caller.lotId, body);
+    return session && describeSession(context, session);
+  },
+  async listMachineSessions({ caller }, context) {
+    const lot = await getLot(context.store, caller.lotId);
+    const sessions = await listCurrentSessions(context.store, lot.id);
+    return toSinglePage(
+      await Promise.all(
+        sessions.map((session) => describeSession(context, session, lot))
+      )
+    );
+  },
+  recordCashPayment: async ({ caller, params, body }, context) =>
+    describeSession(
+      context,
+      await recordCashPayment(
+        context,
+        { id: params.id, lotId: caller.lotId },
+        body
+      )
+    ),
+  createMachineQuote: ({ caller, body }, context) =>
+    createMachineQuote(context, caller.lotId, body),
+  payMachineTransaction: ({ caller, params, body }, context) =>
+    payAtMachine(context, { lotId: caller.lotId, ...params }, body),
+  async getMachineTransaction({ caller, params }, { store }) {
+    const machineTransaction = await getMachineTransaction(store, {
+      lotId: caller.lotId,
+      ...params,
+    });
+    const { paymentId } = machineTransaction;
+    return toMachineTransaction(
+      machineTransaction,
+      paymentId ? await getPayment(store, { id: paymentId }) : null
+    );
+  },
+  reverseMachineTransaction: ({ caller, params }, context) =>
+    reverseMachineTransaction(context, { lotId: caller.lotId, ...params }),
+} satisfies HandlerGroup;

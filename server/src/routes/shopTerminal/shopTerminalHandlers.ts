@@ -1,0 +1,16 @@
+import { listPayments, toPayment } from '../../modules/payments/payments';
+import { refundPayment } from '../../workflows/payments/refundPayment';
+import type { HandlerGroup } from '../RouteHandlers';
+
+export const shopTerminalHandlers = {
+  listShopPayments: ({ caller, query }, { store }) =>
+    listPayments(store, { shopId: caller.shopId }, query),
+  refundShopPayment: async ({ caller, params }, context) =>
+    toPayment(
+      await refundPayment(
+        context,
+        { id: params.id, shopId: caller.shopId },
+        'shop'
+      )
+    ),
+} satisfies HandlerGroup;

@@ -1,0 +1,58 @@
+import type { Language, RouteResponse } from '@komadome/core';
+import {
+  allowImmediateResend,
+  issueSmsCode,
+} from '../../modules/smsCodes/smsCodes';
+import {
+  countSmsMessage,
+  SMS_DAILY_LIMIT_PER_PHONE,
+} from '../../modules/smsCodes/smsLimits';
+import type { ServerContext } from '../../ServerContext';
+import { ApiError } from '../../support/ApiError';
+
+/** One UCS-2 segment holds 70 characters, and carriers filter messages that hold URLs. */
+function formatMessage(verificationCode: string, language: Language): string {
+  return language === 'ja'
+    ? `Komadomeの認証コードは ${verificationCode} です。5分間有効です。他人には教えないでください。`
+    : `Your Komadome code is ${verificationCode}. Valid for 5 minutes. Never share it.`;
+}
+
+/** Does not read users, so known and unknown numbers get the same answer. */
+export async function sendSmsCode(
+  { store, clock, config, smsGateway }: ServerContext,
+  {
+    phone,
+    ipAddress,
+    language,
+  }: { phone: string; ipAddress: string; language: Language }
+): Promise<RouteResponse<'sendSmsCode'>> {
+  const now = clock.now();
+  const code = await store.runTransaction(async (transaction) => {
+    const issuedCode = await issueSmsCode(
+      transaction,
+      config.secretKey,
+      phone,
+      now
+    );
+    const limits = [
+      { subject: phone, maxCount: SMS_DAILY_LIMIT_PER_PHONE },
+      { subject: ipAddress, maxCount: config.smsDailyLimits.perIpAddress },
+      { subject: 'total', maxCount: config.smsDailyLimits.total },
+    ];
+    await countSmsMessage(transaction, config.secretKey, limits, now);
+    return issuedCode;
+  });
+  try {
+    await smsGateway.sendMessage(
+      phone,
+      formatMessage(code.verificationCode, language)
+    );
+  } catch (error) {
+    await allowImmediateResend(store, code, now);
+    throw new ApiError('sms_delivery_failed', { cause: error });
+  }
+  return {
+    expiresAt: code.expiresAt.toISOString(),
+    resendAt: code.resendAt.toISOString(),
+  };
+}

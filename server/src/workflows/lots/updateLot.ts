@@ -1,0 +1,95 @@
+import type { LotInput } from '@komadome/core';
+import type { Tables, Transaction } from '../../database/Store';
+import type { LotRow } from '../../database/tables';
+import {
+  lockLot,
+  lockOrCreateLot,
+  toLot,
+  writeLotChanges,
+} from '../../modules/lots/lots';
+import { listCurrentSessions } from '../../modules/parkingSessions/parkingSessions';
+import { listFreeStallNos } from '../../modules/reservations/reservations';
+import type { ServerContext } from '../../ServerContext';
+
+async function countAvailableStalls(
+  tables: Tables,
+  lot: LotRow,
+  now: Date
+): Promise<number | null> {
+  if (lot.capacity === null || !lot.hasMachineEvents) {
+    return null;
+  }
+  if (lot.type === 'reservable') {
+    return (
+      await listFreeStallNos(tables, lot, {
+        startMs: now.getTime(),
+        endMs: now.getTime() + 1,
+      })
+    ).length;
+  }
+  const occupiedStallNos = (await listCurrentSessions(tables, lot.id)).map(
+    ({ stallNo }) => stallNo
+  );
+  const unavailableStallNos = new Set([
+    ...occupiedStallNos,
+    ...(lot.reservable ? lot.reservableStallNos : []),
+  ]);
+  return Math.max(0, lot.capacity - unavailableStallNos.size);
+}
+
+/** Applies changes to a locked lot, recounts its available stalls and publishes it after commit. */
+export async function updateLot(
+  { clock, events }: ServerContext,
+  transaction: Transaction,
+  lot: LotRow,
+  changes: Partial<LotRow>
+): Promise<LotRow> {
+  const now = clock.now();
+  const available = await countAvailableStalls(
+    transaction,
+    { ...lot, ...changes },
+    now
+  );
+  const updatedLot = await writeLotChanges(
+    transaction,
+    lot,
+    { ...changes, available },
+    now
+  );
+  transaction.afterCommit(() => events.publishLot(toLot(updatedLot)));
+  return updatedLot;
+}
+
+export function saveLot(
+  context: ServerContext,
+  id: string,
+  input: LotInput
+): Promise<LotRow> {
+  return context.store.runTransaction(async (transaction) =>
+    updateLot(
+      context,
+      transaction,
+      await lockOrCreateLot(transaction, id, input, context.clock.now()),
+      input
+    )
+  );
+}
+
+/** The availability of a reservation-only lot changes as bookings start and end, without any event. */
+export async function recountReservationOnlyLots(
+  context: ServerContext
+): Promise<void> {
+  const { store, clock } = context;
+  for (const lot of await store.lots.findMany({
+    type: 'reservable',
+    hasMachineEvents: true,
+  })) {
+    if (
+      (await countAvailableStalls(store, lot, clock.now())) !== lot.available
+    ) {
+      await store.runTransaction(async (transaction) =>
+        updateLot(context, transaction, await lockLot(transaction, lot.id), {})
+      );
+    }
+  }
+}

@@ -1,0 +1,138 @@
+import {
+  calculateTicketDiscount,
+  findPaymentRangeError,
+  type Coordinates,
+} from '@komadome/core';
+import type { Transaction } from '../../../database/Store';
+import type { UserRow } from '../../../database/tables';
+import { getLot } from '../../../modules/lots/lots';
+import {
+  calculateExitDeadline,
+  findSessionError,
+  lockSession,
+} from '../../../modules/parkingSessions/parkingSessions';
+import {
+  assertQuoteValid,
+  getOwnQuote,
+  reissueQuote,
+} from '../../../modules/parkingSessions/quotes';
+import { getUsableTickets } from '../../../modules/tickets/ticketUsage';
+import type { ServerContext } from '../../../ServerContext';
+import { requireFound, throwIfError } from '../../../support/ApiError';
+import { updateSession } from '../../parking/updateSession';
+import type { PreparedPurchase, PurchaseLocker } from './types';
+
+export interface ParkingPurchaseRequest {
+  sessionId: string;
+  quoteVersion: number;
+  /** The lot of the machine that scanned the user's code; null for a payment from the phone. */
+  machineLotId: string | null;
+  ticketIds: string[];
+  ticketCodes: string[];
+  position?: Coordinates | null;
+}
+
+/** Locks the parking session and marks it paying at the quoted fee. */
+export async function prepareParkingPurchase(
+  context: ServerContext,
+  transaction: Transaction,
+  user: UserRow,
+  {
+    sessionId,
+    quoteVersion,
+    machineLotId,
+    ticketIds,
+    ticketCodes,
+    position,
+  }: ParkingPurchaseRequest
+): Promise<PreparedPurchase> {
+  const now = context.clock.now();
+  const session = await lockSession(
+    transaction,
+    machineLotId ? { id: sessionId, lotId: machineLotId } : { id: sessionId }
+  );
+  const quote = await getOwnQuote(transaction, {
+    sessionId,
+    quoteVersion,
+    userId: machineLotId ? null : user.id,
+  });
+  throwIfError(
+    session.status === 'paying'
+      ? 'payment_in_progress'
+      : findSessionError(session)
+  );
+  assertQuoteValid(quote, now);
+  const lot = await getLot(transaction, session.lotId);
+  throwIfError(findPaymentRangeError(user.tier, position, lot));
+  const tickets = await getUsableTickets(
+    transaction,
+    { userId: user.id, ticketIds, ticketCodes },
+    now
+  );
+  const { feeYen, feeLineItems } = quote;
+  await updateSession(context, transaction, session, {
+    status: 'paying',
+    feeYen,
+    feeLineItems,
+  });
+  return {
+    context: 'parking',
+    references: { sessionId, quoteVersion, lotId: lot.id },
+    purchase: {
+      payeeName: lot.name,
+      payeeNameEn: lot.nameEn,
+      stallNo: session.stallNo,
+      startAt: session.entryAt.toISOString(),
+      endAt: quote.quotedAt.toISOString(),
+      feeLineItems,
+    },
+    grossYen: feeYen,
+    earnsPoints: lot.earnsPoints,
+    tickets,
+    ticketDiscountYen: calculateTicketDiscount(tickets, quote).discountYen,
+  };
+}
+
+export const lockParkingPurchase: PurchaseLocker = async (
+  context,
+  transaction,
+  payment
+) => {
+  const session = await lockSession(transaction, {
+    id: requireFound(payment.sessionId),
+  });
+  return {
+    async complete() {
+      const exitDeadline = calculateExitDeadline(context.clock.now());
+      await updateSession(context, transaction, session, {
+        status: 'paid',
+        exitDeadline,
+      });
+      return { exitDeadline };
+    },
+    async release({ canRetry }) {
+      const isParked = session.endedAt === null;
+      const releasedSession = await updateSession(
+        context,
+        transaction,
+        session,
+        {
+          status: isParked ? 'quoted' : 'expired',
+          exitDeadline: null,
+          feeYen: 0,
+          feeLineItems: [],
+        }
+      );
+      const retryQuote =
+        canRetry && isParked
+          ? await reissueQuote(
+              transaction,
+              releasedSession,
+              requireFound(payment.quoteVersion),
+              context.clock.now()
+            )
+          : null;
+      return { exitDeadline: null, retryQuote };
+    },
+  };
+};
