@@ -1,0 +1,3 @@
+import { runDevServer } from './runDevServer';
+
+await runDevServer();
