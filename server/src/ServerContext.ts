@@ -1,8 +1,15 @@
-import type { Lot, MethodLimits, ServerEvents } from '@komadome/core';
+import type {
+  Coordinates,
+  Lot,
+  MethodLimits,
+  ServerEvents,
+} from '@komadome/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Store } from './database/Store';
 import type { PaymentProcessor } from './integrations/processor/PaymentProcessor';
 import type { SmsGateway } from './integrations/sms/SmsGateway';
+import type { LotChangeFeed } from './modules/lots/LotChangeFeed';
+import type { LotIndex } from './modules/lots/LotIndex';
 import type { BackgroundTasks } from './support/BackgroundTasks';
 import type { Clock } from './support/Clock';
 
@@ -42,7 +49,8 @@ export interface EventPublisher {
   publishPayment(userId: string, payment: EventPayload<'payment:update'>): void;
   publishPoints(userId: string, points: EventPayload<'points:update'>): void;
   publishSession(lotId: string, session: EventPayload<'session:update'>): void;
-  publishLot(lot: Lot): void;
+  /** Reaches this instance's sockets only; each instance publishes what its own lotIndex applies. */
+  publishLot(lot: Lot, previousPosition: Coordinates): void;
   /** credentialId is the id of an auth session or API key. */
   disconnectCredential(credentialId: string): void;
 }
@@ -51,4 +59,6 @@ export interface ServerContext extends ServerDependencies {
   events: EventPublisher;
   logger: FastifyBaseLogger;
   backgroundTasks: BackgroundTasks;
+  lotIndex: LotIndex;
+  lotChangeFeed: LotChangeFeed;
 }

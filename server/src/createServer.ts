@@ -9,6 +9,8 @@ import Fastify, {
 import { Server } from 'socket.io';
 import { JOBS } from './jobs/jobList';
 import { JobScheduler } from './jobs/JobScheduler';
+import { LotChangeFeed } from './modules/lots/LotChangeFeed';
+import { LotIndex } from './modules/lots/LotIndex';
 import { authenticateSockets } from './realtime/authenticateSockets';
 import { createEventPublisher } from './realtime/createEventPublisher';
 import type { SocketServer } from './realtime/rooms';
@@ -20,6 +22,7 @@ import { sendError } from './routes/sendError';
 import type { ServerContext, ServerDependencies } from './ServerContext';
 import { ApiError } from './support/ApiError';
 import { BackgroundTasks } from './support/BackgroundTasks';
+import { syncLotIndex } from './workflows/lots/syncLotIndex';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const SOCKET_MESSAGE_LIMIT_BYTES = 4 * 1024;
@@ -104,12 +107,16 @@ export async function createServer({
     maxHttpBufferSize: SOCKET_MESSAGE_LIMIT_BYTES,
     cors: { origin: config.corsOrigins },
   });
+  const events = createEventPublisher(socketServer);
   const context: ServerContext = {
     ...dependencies,
     logger,
-    events: createEventPublisher(socketServer),
+    events,
     backgroundTasks: new BackgroundTasks(logger),
+    lotIndex: new LotIndex(events.publishLot),
+    lotChangeFeed: new LotChangeFeed(dependencies.store),
   };
+  await syncLotIndex(context);
   const jobScheduler = new JobScheduler(context, JOBS);
   authenticateSockets(context, socketServer);
 

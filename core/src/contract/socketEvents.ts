@@ -1,4 +1,5 @@
-import type { BoundingBox, Lot } from '../lots';
+import type { BoundingBox } from '../geo';
+import type { Lot } from '../lots';
 import type { ParkingSessionStatus } from '../parking';
 import type { PaymentStatus } from '../payments';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-const EARTH_RADIUS_METERS = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const EARTH_RADIUS_METERS = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

@@ -1,1 +1,2 @@
+export * from './boundingBox';
 export * from './coordinates';

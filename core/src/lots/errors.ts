@@ -14,6 +14,21 @@ export const lotErrors = {
     en: 'bbox must be four numbers, west,south,east,north, with west ≤ east and south ≤ north.',
     ja: 'bbox は「西,南,東,北」の順に4つの数値で指定してください。',
   },
+  exit_before_entry: {
+    status: 400,
+    en: 'Choose an exit time after the entry time.',
+    ja: '出庫時刻は入庫時刻より後にしてください。',
+  },
+  estimate_too_long: {
+    status: 400,
+    en: 'We can estimate stays of up to 31 days.',
+    ja: '料金を試算できるのは31日以内の駐車です。',
+  },
+  tariff_unknown: {
+    status: 409,
+    en: "We don't have this lot's fees. Check the sign at the lot.",
+    ja: 'この駐車場の料金情報はありません。現地の看板をご確認ください。',
+  },
   fee_rules_overlap: {
     status: 400,
     en: 'Two fee rules cover the same time.',

@@ -1,9 +1,30 @@
 import { z } from 'zod';
+import { parkingFeeSchema } from '../fees';
 import { createListSchema, slugParamsSchema, type RouteGroup } from '../schema';
+import {
+  geocodeQuerySchema,
+  geocodeResultSchema,
+  stationSchema,
+} from './geocodeSchemas';
 import { lotInputSchema, lotSchema } from './schemas';
-import { coordinatesQuerySchema } from './searchSchemas';
+import {
+  areaQuerySchema,
+  coordinatesQuerySchema,
+  estimateQuerySchema,
+  lotSearchQuerySchema,
+  lotSearchResultSchema,
+} from './searchSchemas';
 
 export const lotRoutes = {
+  searchLots: {
+    method: 'GET',
+    path: '/lots',
+    summary:
+      'Search the lots in an area; each match is an item or is counted in one cluster',
+    roles: 'public',
+    query: lotSearchQuerySchema,
+    response: lotSearchResultSchema,
+  },
   listNearbyLots: {
     method: 'GET',
     path: '/lots/nearby',
@@ -21,6 +42,33 @@ export const lotRoutes = {
     roles: 'public',
     params: slugParamsSchema,
     response: lotSchema,
+  },
+  estimateFee: {
+    method: 'GET',
+    path: '/lots/:id/estimate',
+    summary: 'Calculate the fee for a stay of up to 31 days',
+    roles: 'public',
+    params: slugParamsSchema,
+    query: estimateQuerySchema,
+    response: parkingFeeSchema,
+  },
+  geocode: {
+    method: 'GET',
+    path: '/geocode',
+    summary:
+      'Find up to 10 stations, municipalities, towns and lots by name or address',
+    roles: 'public',
+    query: geocodeQuerySchema,
+    response: createListSchema(geocodeResultSchema),
+  },
+  listStations: {
+    method: 'GET',
+    path: '/stations',
+    summary:
+      'List up to 60 stations around the centre of an area, nearest first',
+    roles: 'public',
+    query: areaQuerySchema,
+    response: createListSchema(stationSchema),
   },
   saveLot: {
     method: 'PUT',

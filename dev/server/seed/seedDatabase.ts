@@ -10,6 +10,7 @@ import { saveBenefit } from '../../../server/src/workflows/membership/manageBene
 import type { FakePaymentProcessor } from '../fakeProcessor/FakePaymentProcessor';
 import { SEED_BENEFITS, SEED_SHOPS } from './seedCatalog';
 import { SEED_LOTS, type SeedLot } from './seedLots';
+import { seedStations } from './seedStations';
 import { seedUsers } from './seedUsers';
 
 /** The car in stall n entered 7n + 1 minutes ago. */
@@ -53,6 +54,7 @@ export async function seedDatabase(
   await Promise.all(
     SEED_BENEFITS.map((benefit) => saveBenefit(context, benefit))
   );
+  await seedStations(context.store);
   await seedUsers(context, processor);
   for (const lot of SEED_LOTS) {
     await parkCars(context, lot);

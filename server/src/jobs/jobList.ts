@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@komadome/core';
 import { anonymiseDeletedUsers } from '../workflows/accounts/anonymiseDeletedUsers';
+import { numberLotChanges, syncLotIndex } from '../workflows/lots/syncLotIndex';
 import { recountReservationOnlyLots } from '../workflows/lots/updateLot';
 import { openFollowOnSessions } from '../workflows/parking/openFollowOnSessions';
 import { removeDeletedMethods } from '../workflows/paymentMethods/removeDeletedMethods';
@@ -10,6 +11,8 @@ import type { Job } from './JobScheduler';
 
 /** Every instance runs every job. Row locks and conditional updates make each unit of work take effect once. */
 export const JOBS: Job[] = [
+  { run: syncLotIndex, intervalMs: SECOND_MS / 2 },
+  { run: numberLotChanges, intervalMs: SECOND_MS / 2 },
   { run: reconcilePayments, intervalMs: SECOND_MS },
   { run: openFollowOnSessions, intervalMs: 5 * SECOND_MS },
   { run: updateStartedReservations, intervalMs: 30 * SECOND_MS },

@@ -1,7 +1,13 @@
-import { boundingBoxSchema, type BoundingBox, type Lot } from '@komadome/core';
+import {
+  boundingBoxSchema,
+  isInBox,
+  type BoundingBox,
+  type Coordinates,
+  type Lot,
+} from '@komadome/core';
 import type { ClientSocket } from './rooms';
 
-/** Delivers lot:update to this instance's sockets whose subscribed area contains the lot. */
+/** Delivers lot:update to this instance's sockets whose subscribed area contains the lot, or did before it moved. */
 export class LotSubscriptions {
   private readonly areas = new Map<ClientSocket, BoundingBox>();
 
@@ -16,16 +22,11 @@ export class LotSubscriptions {
     socket.on('disconnect', () => this.areas.delete(socket));
   }
 
-  publishLot(lot: Lot): void {
-    for (const [socket, [west, south, east, north]] of this.areas) {
-      if (
-        lot.lng >= west &&
-        lot.lng <= east &&
-        lot.lat >= south &&
-        lot.lat <= north
-      ) {
+  publishLot(lot: Lot, previousPosition: Coordinates): void {
+    this.areas.forEach((bbox, socket) => {
+      if (isInBox(lot, bbox) || isInBox(previousPosition, bbox)) {
         socket.emit('lot:update', lot);
       }
-    }
+    });
   }
 }

@@ -19,7 +19,8 @@ export function createEventPublisher(
       socketServer.to(getUserRoom(userId)).emit('points:update', points),
     publishSession: (lotId, session) =>
       socketServer.to(getMachineRoom(lotId)).emit('session:update', session),
-    publishLot: (lot) => lotSubscriptions.publishLot(lot),
+    publishLot: (lot, previousPosition) =>
+      lotSubscriptions.publishLot(lot, previousPosition),
     disconnectCredential: (credentialId) =>
       socketServer.in(getCredentialRoom(credentialId)).disconnectSockets(true),
   };

@@ -21,9 +21,17 @@ create table lots (
   earns_points boolean not null,
   ticket_offers jsonb not null,
   version integer not null,
+  change_no double precision,
   updated_at timestamptz not null
 );
-create index on lots (updated_at);
+create index on lots (change_no, id);
+create index on lots (type, has_machine_events);
+
+-- change_no is an integer. double precision is exact up to 2^53 and, unlike bigint, is read as a number.
+create table change_counters (
+  id text primary key,
+  change_no double precision not null
+);
 
 create table shops (
   id text primary key,

@@ -6,8 +6,13 @@ import type {
   SmsCounterRow,
   UserRow,
 } from './accounts';
-import type { GazetteerKeyRow } from './gazetteer';
-import type { BenefitRow, LotRow, ShopRow } from './locations';
+import type { GazetteerEntryRow, GazetteerKeyRow } from './gazetteer';
+import type {
+  BenefitRow,
+  ChangeCounterRow,
+  LotRow,
+  ShopRow,
+} from './locations';
 import type {
   MemberScanRow,
   PointsEntryRow,
@@ -42,6 +47,8 @@ export interface RowTypes {
   apiKeys: ApiKeyRow;
   authSessions: AuthSessionRow;
   benefits: BenefitRow;
+  changeCounters: ChangeCounterRow;
+  gazetteerEntries: GazetteerEntryRow;
   gazetteerKeys: GazetteerKeyRow;
   installations: InstallationRow;
   lots: LotRow;
@@ -70,6 +77,8 @@ export const TABLE_NAMES = [
   'apiKeys',
   'authSessions',
   'benefits',
+  'changeCounters',
+  'gazetteerEntries',
   'gazetteerKeys',
   'installations',
   'lots',

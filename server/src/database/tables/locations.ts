@@ -6,7 +6,14 @@ export interface LotRow extends LotInput {
   hasMachineEvents: boolean;
   /** Increases with every change to the row. */
   version: number;
+  /** The position of the last change in LotChangeFeed. Every write sets it to null. */
+  changeNo: number | null;
   updatedAt: Date;
+}
+
+export interface ChangeCounterRow {
+  id: string;
+  changeNo: number;
 }
 
 export type ShopRow = Shop;

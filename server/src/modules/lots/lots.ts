@@ -8,6 +8,7 @@ export function toLot({
   nameKana,
   hasMachineEvents,
   version,
+  changeNo,
   updatedAt,
   ...fields
 }: LotRow): Lot {
@@ -56,6 +57,7 @@ export async function lockOrCreateLot(
     available: null,
     hasMachineEvents: false,
     version: 0,
+    changeNo: null,
     updatedAt: now,
   });
   return lockLot(transaction, id);
@@ -71,6 +73,7 @@ export function writeLotChanges(
   return updateRow(transaction.lots, lot, {
     ...changes,
     version: lot.version + 1,
+    changeNo: null,
     updatedAt: now,
   });
 }

@@ -1,24 +1,37 @@
-import { calculateDistanceMeters, NEARBY_RADIUS_METERS } from '@komadome/core';
+import { calculateParkingFee, NEARBY_RADIUS_METERS } from '@komadome/core';
 import { toSinglePage } from '../../database/pagination';
 import { listFacilityBenefits } from '../../modules/benefits/benefits';
+import { listStations } from '../../modules/gazetteer/gazetteerEntries';
+import { geocode } from '../../modules/gazetteer/geocode';
 import { getLot, toLot } from '../../modules/lots/lots';
 import { listFreeSlots } from '../../modules/reservations/reservations';
 import { ApiError } from '../../support/ApiError';
 import type { HandlerGroup } from '../RouteHandlers';
+import { serializeLotSearch } from './serializeLotSearch';
 
 export const lotHandlers = {
-  async listNearbyLots({ query }, { store }) {
-    const lots = await store.lots.findMany({ appPayable: true });
-    return toSinglePage(
-      lots
-        .map((lot) => ({
-          ...toLot(lot),
-          distanceMeters: calculateDistanceMeters(query, lot),
-        }))
-        .filter((lot) => lot.distanceMeters <= NEARBY_RADIUS_METERS)
-        .sort((left, right) => left.distanceMeters - right.distanceMeters)
-    );
+  searchLots: ({ query }, { lotIndex, clock }) =>
+    serializeLotSearch(lotIndex.search(query.bbox, query), clock.now()),
+  listNearbyLots: ({ query }, { lotIndex }) =>
+    toSinglePage(
+      lotIndex
+        .listWithinRadius(query, NEARBY_RADIUS_METERS)
+        .filter((lot) => lot.appPayable)
+    ),
+  async estimateFee({ params, query }, { store }) {
+    const lot = await getLot(store, params.id);
+    if (lot.feeRules.length === 0) {
+      throw new ApiError('tariff_unknown');
+    }
+    return calculateParkingFee(lot, query);
   },
+  async geocode({ query: { q, lat, lng } }, { store }) {
+    const position =
+      lat === undefined || lng === undefined ? null : { lat, lng };
+    return toSinglePage(await geocode(store, q, position));
+  },
+  listStations: async ({ query }, { store }) =>
+    toSinglePage(await listStations(store, query.bbox)),
   getLot: async ({ params }, { store }) =>
     toLot(await getLot(store, params.id)),
   async listLotBenefits({ params }, { store }) {

@@ -1,10 +1,11 @@
 import type { LotInput } from '@komadome/core';
 import type { Tables, Transaction } from '../../database/Store';
 import type { LotRow } from '../../database/tables';
+import { createLotEntry } from '../../modules/gazetteer/createEntries';
+import { saveGazetteerEntries } from '../../modules/gazetteer/gazetteerEntries';
 import {
   lockLot,
   lockOrCreateLot,
-  toLot,
   writeLotChanges,
 } from '../../modules/lots/lots';
 import { listCurrentSessions } from '../../modules/parkingSessions/parkingSessions';
@@ -37,9 +38,9 @@ async function countAvailableStalls(
   return Math.max(0, lot.capacity - unavailableStallNos.size);
 }
 
-/** Applies changes to a locked lot, recounts its available stalls and publishes it after commit. */
+/** Applies changes to a locked lot, recounts its available stalls and indexes it after commit. */
 export async function updateLot(
-  { clock, events }: ServerContext,
+  { clock, lotIndex }: ServerContext,
   transaction: Transaction,
   lot: LotRow,
   changes: Partial<LotRow>
@@ -56,7 +57,7 @@ export async function updateLot(
     { ...changes, available },
     now
   );
-  transaction.afterCommit(() => events.publishLot(toLot(updatedLot)));
+  transaction.afterCommit(() => lotIndex.applyRow(updatedLot));
   return updatedLot;
 }
 
@@ -65,14 +66,16 @@ export function saveLot(
   id: string,
   input: LotInput
 ): Promise<LotRow> {
-  return context.store.runTransaction(async (transaction) =>
-    updateLot(
+  return context.store.runTransaction(async (transaction) => {
+    const lot = await updateLot(
       context,
       transaction,
       await lockOrCreateLot(transaction, id, input, context.clock.now()),
       input
-    )
-  );
+    );
+    await saveGazetteerEntries(transaction, [createLotEntry(lot)]);
+    return lot;
+  });
 }
 
 /** The availability of a reservation-only lot changes as bookings start and end, without any event. */
