@@ -124,7 +124,7 @@ export async function createServer({
   await registerOpenApi(app, config.publicUrl);
   await app.register(async (scope) => registerApiRoutes(scope, context));
   await app.register(async (scope) => registerWebhook(scope, context));
-  await app.register(registerPages);
+  await app.register(registerPages, context);
 
   app.addHook('preClose', async () => {
     jobScheduler.stop();

@@ -29,6 +29,11 @@ export const lotErrors = {
     en: "We don't have this lot's fees. Check the sign at the lot.",
     ja: 'この駐車場の料金情報はありません。現地の看板をご確認ください。',
   },
+  lot_type_not_reservable: {
+    status: 400,
+    en: 'Only a lot of type hourly or reservable can take reservations.',
+    ja: '予約を受け付けられるのは、時間貸しまたは予約専用の駐車場だけです。',
+  },
   fee_rules_overlap: {
     status: 400,
     en: 'Two fee rules cover the same time.',

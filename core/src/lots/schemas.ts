@@ -57,6 +57,11 @@ export const lotInputSchema = z
   .refine(
     (lot) => lot.feeRules.length > 0 || !(lot.appPayable || lot.reservable),
     { error: 'fee_rules_required', path: ['feeRules'] }
+  )
+  .refine(
+    (lot) =>
+      !lot.reservable || lot.type === 'hourly' || lot.type === 'reservable',
+    { error: 'lot_type_not_reservable', path: ['reservable'] }
   );
 export type LotInput = z.infer<typeof lotInputSchema>;
 

@@ -30,6 +30,19 @@ async function joinCallerRooms(
   }
 }
 
+/** A revocation reaches only connected sockets, so one during the handshake is found by a second check. */
+async function recheckCredential(
+  context: ServerContext,
+  socket: ClientSocket
+): Promise<void> {
+  try {
+    await authenticateCaller(context, socket.handshake.auth.token);
+  } catch {
+    // Closing the transport makes the client reconnect, and the handshake then reports the cause.
+    socket.conn.close();
+  }
+}
+
 /** A refused connection gets connect_error with an error code as its message. */
 export function authenticateSockets(
   context: ServerContext,
@@ -45,5 +58,13 @@ export function authenticateSockets(
           )
         )
     );
+  });
+  socketServer.on('connection', (socket) => {
+    if (socket.handshake.auth.token) {
+      void context.backgroundTasks.track(
+        'recheckCredential',
+        recheckCredential(context, socket)
+      );
+    }
   });
 }

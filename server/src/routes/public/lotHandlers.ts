@@ -1,4 +1,8 @@
-import { calculateParkingFee, NEARBY_RADIUS_METERS } from '@komadome/core';
+import {
+  calculateParkingFee,
+  NEARBY_RADIUS_METERS,
+  toEpochMs,
+} from '@komadome/core';
 import { toSinglePage } from '../../database/pagination';
 import { listFacilityBenefits } from '../../modules/benefits/benefits';
 import { listStations } from '../../modules/gazetteer/gazetteerEntries';
@@ -11,7 +15,10 @@ import { serializeLotSearch } from './serializeLotSearch';
 
 export const lotHandlers = {
   searchLots: ({ query }, { lotIndex, clock }) =>
-    serializeLotSearch(lotIndex.search(query.bbox, query), clock.now()),
+    serializeLotSearch(
+      lotIndex.search(query.bbox, query),
+      clock.now()
+    ) as never,
   listNearbyLots: ({ query }, { lotIndex }) =>
     toSinglePage(
       lotIndex
@@ -23,7 +30,10 @@ export const lotHandlers = {
     if (lot.feeRules.length === 0) {
       throw new ApiError('tariff_unknown');
     }
-    return calculateParkingFee(lot, query);
+    return calculateParkingFee(lot, {
+      startMs: toEpochMs(query.entryAt),
+      endMs: toEpochMs(query.exitAt),
+    });
   },
   async geocode({ query: { q, lat, lng } }, { store }) {
     const position =
