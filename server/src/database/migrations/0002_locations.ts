@@ -25,6 +25,7 @@ create table lots (
   updated_at timestamptz not null
 );
 create index on lots (change_no, id);
+create index on lots (name);
 create index on lots (type, has_machine_events);
 
 -- change_no is an integer. double precision is exact up to 2^53 and, unlike bigint, is read as a number.

@@ -3,6 +3,8 @@ import type { GazetteerEntryRow, LotRow } from '../../database/tables';
 import { findLeadingPrefecture, type Prefecture } from './prefectures';
 import { romanizeReading, toSearchKeys } from './searchKeys';
 
+const BRACKET_PATTERN = /[()（）〈〉]/;
+
 interface Place extends Coordinates {
   /** Identifies the place among those of its kind. */
   code: string;
@@ -42,11 +44,13 @@ export function createStationEntry(
   station: Place & { municipality: string }
 ): GazetteerEntryRow {
   const [fullName = '', secondName = null] =
-    station.name.split(/[(（〈[)）〉\]]/);
+    station.name.split(BRACKET_PATTERN);
+  const [fullReading = '', secondReading = null] =
+    station.reading.split(BRACKET_PATTERN);
   const name = fullName.trim().replace(/駅$/, '');
   const reading = fullName.endsWith('駅')
-    ? station.reading.replace(/えき$/, '')
-    : station.reading;
+    ? fullReading.replace(/えき$/, '')
+    : fullReading;
   return createEntry(station, {
     kind: 'station',
     name: `${name}駅`,
@@ -60,6 +64,8 @@ export function createStationEntry(
       `${reading}えき`,
       `${reading} station`,
       secondName,
+      secondReading,
+      ...`${name}・${reading}`.split('・'),
     ]),
   });
 }

@@ -60,6 +60,16 @@ export async function saveGazetteerEntries(
   return changedEntries.length;
 }
 
+export async function deleteGazetteerEntries(
+  { gazetteerEntries, gazetteerKeys }: Transaction,
+  ids: string[]
+): Promise<void> {
+  if (ids.length > 0) {
+    await gazetteerEntries.delete({ id: { in: ids } });
+    await gazetteerKeys.delete({ entryId: { in: ids } });
+  }
+}
+
 /** Returns the stations of bbox that are nearest to its centre, and at most 10 km from it along either axis. */
 export async function listStations(
   tables: Tables,

@@ -63,7 +63,7 @@ export function toSearchKeys(spellings: (string | null)[]): string[] {
 
 /** Returns Hepburn without long vowels, as on road signs. の before 内, 上 or 浦 does not form a long vowel. */
 export function romanizeReading(kana: string): string {
-  return toRomaji(kana.replace(/ー/g, ''))
+  return toRomaji(kana.replace(/ー/g, '').replace(/・/g, ' '))
     .replace(/(nou(?:chi|e|ra))|(o)[ou]|(u)u/g, '$1$2$3')
     .replace(/(?<=^|\s)[a-z]/g, (letter) => letter.toUpperCase());
 }

@@ -45,13 +45,8 @@ export async function lockLot(
   );
 }
 
-export async function lockOrCreateLot(
-  transaction: Transaction,
-  id: string,
-  input: LotInput,
-  now: Date
-): Promise<LotRow> {
-  await transaction.lots.insertIfAbsent({
+export function createLotRow(id: string, input: LotInput, now: Date): LotRow {
+  return {
     ...input,
     id,
     available: null,
@@ -59,7 +54,21 @@ export async function lockOrCreateLot(
     version: 0,
     changeNo: null,
     updatedAt: now,
-  });
+  };
+}
+
+/** Returns the columns that every write to lot sets, so that each instance's index notices it. */
+export function getChangeColumns(lot: LotRow, now: Date): Partial<LotRow> {
+  return { version: lot.version + 1, changeNo: null, updatedAt: now };
+}
+
+export async function lockOrCreateLot(
+  transaction: Transaction,
+  id: string,
+  input: LotInput,
+  now: Date
+): Promise<LotRow> {
+  await transaction.lots.insertIfAbsent(createLotRow(id, input, now));
   return lockLot(transaction, id);
 }
 
@@ -72,8 +81,6 @@ export function writeLotChanges(
 ): Promise<LotRow> {
   return updateRow(transaction.lots, lot, {
     ...changes,
-    version: lot.version + 1,
-    changeNo: null,
-    updatedAt: now,
+    ...getChangeColumns(lot, now),
   });
 }

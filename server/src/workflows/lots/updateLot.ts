@@ -1,9 +1,12 @@
 import type { LotInput } from '@komadome/core';
 import type { Tables, Transaction } from '../../database/Store';
 import type { LotRow } from '../../database/tables';
+import { upsertInBatches } from '../../database/upsertInBatches';
 import { createLotEntry } from '../../modules/gazetteer/createEntries';
 import { saveGazetteerEntries } from '../../modules/gazetteer/gazetteerEntries';
 import {
+  createLotRow,
+  getChangeColumns,
   lockLot,
   lockOrCreateLot,
   writeLotChanges,
@@ -76,6 +79,34 @@ export function saveLot(
     await saveGazetteerEntries(transaction, [createLotEntry(lot)]);
     return lot;
   });
+}
+
+/** Saves many lots in a few statements. buildInput receives the locked lot, if it exists, and returns null to skip it. */
+export async function saveLotBatch<Item extends { id: string }>(
+  transaction: Transaction,
+  items: Item[],
+  buildInput: (item: Item, storedLot: LotRow | undefined) => LotInput | null,
+  now: Date
+): Promise<void> {
+  const storedLots = await transaction.lots.findMany(
+    { id: { in: items.map(({ id }) => id) } },
+    { orderBy: ['id'], lock: 'wait' }
+  );
+  const storedById = new Map(storedLots.map((lot) => [lot.id, lot]));
+  const rows: LotRow[] = [];
+  for (const item of items) {
+    const storedLot = storedById.get(item.id);
+    const input = buildInput(item, storedLot);
+    if (input) {
+      const lot = storedLot
+        ? { ...storedLot, ...input }
+        : createLotRow(item.id, input, now);
+      const available = await countAvailableStalls(transaction, lot, now);
+      rows.push({ ...lot, ...getChangeColumns(lot, now), available });
+    }
+  }
+  await upsertInBatches(transaction.lots, ['id'], rows);
+  await saveGazetteerEntries(transaction, rows.map(createLotEntry));
 }
 
 /** The availability of a reservation-only lot changes as bookings start and end, without any event. */
