@@ -54,6 +54,11 @@ export const accountErrors = {
     en: 'This number belongs to another account.',
     ja: 'この電話番号は別のアカウントで使われています。',
   },
+  deletion_confirmation_expired: {
+    status: 400,
+    en: 'This confirmation is no longer valid. Verify your number again.',
+    ja: '確認の有効期限が切れました。もう一度電話番号を認証してください。',
+  },
   deletion_blocked_by_payment: {
     status: 409,
     en: "Your account can't be deleted while a payment is pending.",

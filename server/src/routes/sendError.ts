@@ -49,15 +49,27 @@ function getErrorCode(error: unknown): ErrorCode {
   );
 }
 
+/** Returns the code that the caller is told, and logs error when it is the server's fault. */
+export function reportError(
+  error: unknown,
+  request: FastifyRequest
+): ErrorCode {
+  const errorCode = getErrorCode(error);
+  if (ERRORS[errorCode].status >= 500) {
+    request.log.error({ err: error }, 'Request failed');
+  }
+  return errorCode;
+}
+
 export function sendError(
   error: unknown,
   request: FastifyRequest,
   reply: FastifyReply
 ): void {
-  const code = getErrorCode(error);
+  const code = reportError(error, request);
   const { status, [getLanguage(request)]: text } = ERRORS[code];
-  if (status >= 500) {
-    request.log.error({ err: error }, 'Request failed');
+  if (code === 'unauthenticated') {
+    reply.header('www-authenticate', 'Bearer');
   }
   const issue = error instanceof ValidationError ? error.issue : undefined;
   const field = issue?.path.join('.') || undefined;

@@ -20,6 +20,9 @@ export function renderPaymentReturnPage(language: Language): string {
   return renderPage(
     language,
     title,
-    `<meta http-equiv="refresh" content="0;url=${PAYMENT_RETURN_LINK}"><p>${body}</p><a class="button" href="${PAYMENT_RETURN_LINK}">${button}</a>`
+    `<p>${body}</p><a class="button" href="${PAYMENT_RETURN_LINK}">${button}</a>`,
+    {
+      headHtml: `<meta http-equiv="refresh" content="0;url=${PAYMENT_RETURN_LINK}">`,
+    }
   );
 }
