@@ -15,7 +15,11 @@ export type RowAccessor = <Result>(
   operation: (table: { rows: Row[] }) => Result
 ) => Promise<Result>;
 
+/** As in PostgreSQL, null sorts after every value. */
 function compareValues(left: unknown, right: unknown): number {
+  if (left === null || right === null) {
+    return Number(left === null) - Number(right === null);
+  }
   return (
     Number((left as number) > (right as number)) -
     Number((left as number) < (right as number))
@@ -51,7 +55,9 @@ function testCondition(
     return (actual === null) === (operator === 'eq');
   }
   if (operator === 'in') {
-    return (value as unknown[]).includes(actual);
+    return (value as unknown[]).some(
+      (candidate) => compareValues(actual, candidate) === 0
+    );
   }
   return (
     actual !== null &&
@@ -76,7 +82,7 @@ export class MemoryTable implements Table<Row> {
     where: Where<Row>,
     options?: FindOptions<Row>
   ): Promise<Row | null> {
-    return (await this.findMany(where, options))[0] ?? null;
+    return (await this.findMany(where, { ...options, limit: 1 }))[0] ?? null;
   }
 
   findMany(
@@ -97,6 +103,7 @@ export class MemoryTable implements Table<Row> {
             sign * compareTuples(getSortKey(left), getSortKey(right))
         )
         .slice(0, limit)
+        .map((row) => ({ ...row }))
     );
   }
 

@@ -21,6 +21,9 @@ export const CONSTRAINTS: {
   [Name in TableName]?: ConflictTest<RowTypes[Name]>[];
 } = {
   users: [createUniqueIndex(['phone']), createUniqueIndex(['memberNo'])],
+  authSessions: [createUniqueIndex(['tokenHash'])],
+  installations: [createUniqueIndex(['userId', 'installationId'])],
+  apiKeys: [createUniqueIndex(['keyHash'])],
   smsCodes: [createUniqueIndex(['phoneHash'])],
   smsCounters: [createUniqueIndex(['date', 'subject'])],
   parkingSessions: [
@@ -29,10 +32,21 @@ export const CONSTRAINTS: {
       (session) => session.endedAt === null
     ),
   ],
+  quotes: [createUniqueIndex(['sessionId', 'quoteVersion'])],
+  trackedStays: [createUniqueIndex(['userId', 'stayId'])],
   machineEvents: [createUniqueIndex(['lotId', 'eventId'])],
   machineTransactions: [createUniqueIndex(['lotId', 'transactionId'])],
   memberScans: [createUniqueIndex(['lotId', 'transactionId'])],
+  tickets: [createUniqueIndex(['ticketCode'])],
+  pointsEntries: [createUniqueIndex(['paymentId', 'reason'])],
+  tokenSeries: [
+    createUniqueIndex(['userId'], (series) => series.endedAt === null),
+  ],
+  qrTokens: [createUniqueIndex(['tokenHash'])],
+  paymentMethods: [createUniqueIndex(['userId'], (method) => method.isDefault)],
   payments: [
+    createUniqueIndex(['receiptNo']),
+    createUniqueIndex(['reservationId']),
     createUniqueIndex(['userId', 'idempotencyKey']),
     createUniqueIndex(
       ['sessionId'],

@@ -17,6 +17,14 @@ class ParameterList {
     return this.values.push(value);
   }
 
+  /** A parameter, so that a caller's page sizes do not each leave a prepared statement on every connection. */
+  addLimit(limit: number | undefined): number | 'first' | undefined {
+    if (limit === undefined) {
+      return undefined;
+    }
+    return limit === 1 ? 'first' : this.addValue(limit);
+  }
+
   addWhere(where: Where<Row>): WhereShape {
     return listConditions(where).map(({ column, operator, value }) => [
       column,
@@ -53,7 +61,7 @@ export class PostgresTable implements Table<Row> {
 
   async findMany(
     where: Where<Row>,
-    options: FindOptions<Row> = {}
+    { limit, ...options }: FindOptions<Row> = {}
   ): Promise<Row[]> {
     const parameters = new ParameterList();
     const { rows } = await executeStatement(
@@ -66,6 +74,7 @@ export class PostgresTable implements Table<Row> {
         startAfter: options.startAfter?.map((value) =>
           parameters.addValue(value)
         ),
+        limit: parameters.addLimit(limit),
       },
       parameters.values
     );

@@ -14,13 +14,14 @@ import type { Condition, FindOptions } from '../Table';
 
 type UntypedRow = Record<string, unknown>;
 
-/** Everything that determines a statement's SQL. Numbers other than limit are 1-based parameter indexes, and a null index means IS NULL. */
+/** Everything that determines a statement's SQL. Numbers are 1-based parameter indexes, and a null index means IS NULL. */
 export type StatementShape = { table: string } & (
   | ({
       kind: 'select';
       where: WhereShape;
       startAfter?: number[];
-      limit?: number;
+      /** 'first' is a literal LIMIT 1, for which the planner picks a fast-start plan. */
+      limit?: number | 'first';
     } & Pick<FindOptions<UntypedRow>, 'orderBy' | 'direction' | 'lock'>)
   | { kind: 'aggregate'; where: WhereShape; sumColumn?: string }
   | {
@@ -104,7 +105,9 @@ function buildSelect({
     query = query.orderBy(sql.ref(column), direction);
   }
   if (limit !== undefined) {
-    query = query.limit(sql.lit(limit));
+    query = query.limit(
+      limit === 'first' ? sql.lit(1) : buildParameter(limit).$castTo<number>()
+    );
   }
   // FOR NO KEY UPDATE does not block the foreign key checks of other transactions.
   query = lock ? query.forNoKeyUpdate() : query;

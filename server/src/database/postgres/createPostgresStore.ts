@@ -13,7 +13,13 @@ export function createPostgresStore(pool: pg.Pool): Store {
         const result = await operation(
           (name) => new PostgresTable(client, name)
         );
-        await client.query('commit');
+        // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and no error.
+        const { command } = await client.query('commit');
+        if (command !== 'COMMIT') {
+          throw new Error(
+            'The transaction was rolled back because operation ignored a failed statement'
+          );
+        }
         return result;
       } catch (error) {
         // A migration can invalidate a connection's prepared statements, so a database error discards it.
