@@ -17,7 +17,7 @@ export const SMS_CODE_MAX_ATTEMPTS = 5;
 export const SMS_RESEND_DELAY_SECONDS = 60;
 
 const BIRTH_DATE_PATTERN =
-  /^(\d{4})(?:(\d{2})(\d{2})|\D+(\d{1,2})\D+(\d{1,2})日?)$/;
+  /^(\d{4})(?:(\d{2})(\d{2})|\D+(\d{1,2})\D+(\d{1,2})\s*日?)$/;
 
 /** Rewrites 19900401, 1990/4/1 and 1990年4月1日 as 1990-04-01. */
 function normalizeBirthDate(input: string): string {

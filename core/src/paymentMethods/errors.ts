@@ -89,6 +89,11 @@ export const paymentMethodErrors = {
     en: 'That was cancelled, and nothing was added.',
     ja: '登録をキャンセルしました。',
   },
+  registration_declined: {
+    status: 422,
+    en: 'The provider declined this payment method, so nothing was added.',
+    ja: '決済会社の承認が得られなかったため、登録できませんでした。',
+  },
   processor_unavailable: {
     status: 503,
     en: "The payment service isn't responding. Please try again.",

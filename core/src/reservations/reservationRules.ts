@@ -44,6 +44,15 @@ export function findReservationWindowError(
     : null;
 }
 
+/** A slot past the 30-day limit counts while a window that starts before the limit can include it. */
+export function isSlotBookable(slot: TimeInterval, now: Instant): boolean {
+  const nowMs = toEpochMs(now);
+  return (
+    slot.startMs >= nowMs &&
+    slot.endMs <= nowMs + MAX_RESERVATION_LEAD_MS + MAX_RESERVATION_DURATION_MS
+  );
+}
+
 /** Returns the last instant at which cancelling refunds in full. */
 export function getFreeCancellationDeadlineMs(startAt: Instant): number {
   return toEpochMs(startAt) - FREE_CANCELLATION_LEAD_MS;

@@ -55,7 +55,10 @@ export function createQueryNumberSchema(
   schema: z.ZodNumber
 ): z.ZodType<number, number | string> {
   return z
-    .union([z.number(), z.string().trim().min(1).transform(Number)])
+    .union([
+      z.number(),
+      z.string().normalize('NFKC').trim().min(1).transform(Number),
+    ])
     .pipe(schema);
 }
 

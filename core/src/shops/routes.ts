@@ -6,7 +6,7 @@ import {
   slugParamsSchema,
   type RouteGroup,
 } from '../schema';
-import { shopInputSchema, shopSchema } from './schemas';
+import { receiptNoSchema, shopInputSchema, shopSchema } from './schemas';
 
 /** A payment without the customer's data. */
 const shopPaymentSchema = paymentSchema.pick({
@@ -41,9 +41,10 @@ export const shopRoutes = {
   listShopPayments: {
     method: 'GET',
     path: '/shop-terminal/payments',
-    summary: "List the shop's payments, newest first",
+    summary:
+      "List the shop's payments, newest first, or find one by its receipt number",
     roles: ['shop'],
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({ receiptNo: receiptNoSchema.optional() }),
     response: createListSchema(shopPaymentSchema),
   },
   refundShopPayment: {

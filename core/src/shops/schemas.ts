@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, slugSchema } from '../schema';
+import { removeSeparators } from '../text';
 
 export const MIN_SHOP_AMOUNT_YEN = 1;
 export const MAX_SHOP_AMOUNT_YEN = 500_000;
@@ -23,6 +24,13 @@ export const shopAmountSchema = z
       .min(MIN_SHOP_AMOUNT_YEN, 'shop_amount_invalid')
       .max(MAX_SHOP_AMOUNT_YEN, 'shop_amount_invalid')
   );
+
+/** A receipt number as a cashier types it: any case and width, with or without its hyphens. */
+export const receiptNoSchema = z
+  .string()
+  .transform((input) => removeSeparators(input).toUpperCase())
+  .pipe(z.string().regex(/^\d{6}[0-9A-Z]{10}$/, 'Expected YYMMDD-XXXXX-XXXXX'))
+  .transform((code) => code.replace(/^(.{6})(.{5})/, '$1-$2-'));
 
 export const shopInputSchema = z.object({
   name: createTextSchema(100),

@@ -1,5 +1,5 @@
 const SEPARATOR_PATTERN =
-  /[\s\-\u2010-\u2015\u2212\u30fc\u200b-\u200f\u202a-\u202e]/g;
+  /[\s\-\u2010-\u2015\u2212\u30fc\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
 
 /** Applies NFKC, then removes white space, dashes and the invisible marks that pasted text carries. */
 export function removeSeparators(input: string): string {

@@ -78,8 +78,8 @@ function registerRoute(
       roles === 'public'
         ? []
         : [(request) => authorizeRequest(context, request, roles)],
-    handler: async (request) =>
-      handleRequest(
+    async handler(request, reply) {
+      const result = await handleRequest(
         {
           params: request.params,
           query: request.query,
@@ -90,7 +90,13 @@ function registerRoute(
           ipAddress: request.ip,
         },
         context
-      ),
+      );
+      // A Buffer is JSON that the handler has serialised, and Fastify sends it as it is.
+      if (Buffer.isBuffer(result)) {
+        reply.type('application/json; charset=utf-8');
+      }
+      return result;
+    },
   });
 }
 

@@ -48,16 +48,15 @@ export function findDefaultMethod(
   return tables.paymentMethods.findOne({ userId, isDefault: true });
 }
 
-export async function assertMethodCapacity(
+export async function findCapacityError(
   tables: Tables,
   userId: string
-): Promise<void> {
-  if (
-    (await tables.paymentMethods.count({ userId, deletedAt: null })) >=
-    MAX_METHODS_PER_USER
-  ) {
-    throw new ApiError('method_limit_reached');
-  }
+): Promise<'method_limit_reached' | null> {
+  const methodCount = await tables.paymentMethods.count({
+    userId,
+    deletedAt: null,
+  });
+  return methodCount >= MAX_METHODS_PER_USER ? 'method_limit_reached' : null;
 }
 
 export async function setDefaultMethod(
@@ -131,5 +130,16 @@ export function revokeMethods(
   return tables.paymentMethods.update(
     { ...where, status: 'active', deletedAt: null },
     { status: 'revoked', revocationReason }
+  );
+}
+
+/** Keeps only the providerRef of methods that still await removal at the processor. */
+export async function eraseMethodDetails(
+  transaction: Transaction,
+  userId: string
+): Promise<void> {
+  await transaction.paymentMethods.update(
+    { userId },
+    { brand: null, last4: null, expMonth: null, expYear: null, fingerprint: '' }
   );
 }

@@ -52,8 +52,11 @@ export function findRegistrationError(
   if (failureCode === 'invalid_token') {
     return 'card_token_invalid';
   }
+  if (failureCode === 'cancelled') {
+    return 'registration_cancelled';
+  }
   return (
     (transStatus && findThreeDSecureError(registration)) ||
-    'registration_cancelled'
+    'registration_declined'
   );
 }

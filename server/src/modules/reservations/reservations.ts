@@ -1,6 +1,6 @@
 import {
-  findReservationWindowError,
   getTokyoDayInterval,
+  isSlotBookable,
   RESERVATION_SLOT_MS,
   toIsoTimestamp,
   type FreeSlot,
@@ -95,11 +95,7 @@ export async function listFreeSlots(
   ) {
     const slot = { startMs, endMs: startMs + RESERVATION_SLOT_MS };
     const freeStallNos = excludeBookedStalls(lot, reservations, slot);
-    // A slot past the 30-day limit stays listed, because a window that starts before the limit can include it.
-    if (
-      freeStallNos.length > 0 &&
-      findReservationWindowError(slot, now) !== 'reservation_in_past'
-    ) {
+    if (freeStallNos.length > 0 && isSlotBookable(slot, now)) {
       slots.push({
         startAt: toIsoTimestamp(slot.startMs),
         endAt: toIsoTimestamp(slot.endMs),

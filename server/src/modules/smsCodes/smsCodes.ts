@@ -50,12 +50,14 @@ export async function issueSmsCode(
   return { ...row, verificationCode };
 }
 
-export async function allowImmediateResend(
+/** Returns false, and keeps the code, once anyone has tried it: otherwise an outage would allow unlimited guesses. */
+export async function deleteUntriedSmsCode(
   tables: Tables,
-  { phoneHash, codeHash }: SmsCodeRow,
-  now: Date
-): Promise<void> {
-  await tables.smsCodes.update({ phoneHash, codeHash }, { resendAt: now });
+  { phoneHash, codeHash }: SmsCodeRow
+): Promise<boolean> {
+  return (
+    (await tables.smsCodes.delete({ phoneHash, codeHash, attemptCount: 0 })) > 0
+  );
 }
 
 /** Throws unless verificationCode is right. It has its own transaction, so that a failed attempt is still counted. */

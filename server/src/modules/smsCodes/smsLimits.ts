@@ -11,11 +11,12 @@ export interface SmsLimit {
   maxCount: number | null;
 }
 
-/** Counts one message against each limit for the current Asia/Tokyo date, and throws when any is used up. */
-export async function countSmsMessage(
+/** Adds delta to each limit's count for the Asia/Tokyo date of now, and throws when an increase exceeds a limit. */
+export async function changeSmsCounts(
   transaction: Transaction,
   secretKey: string,
   limits: SmsLimit[],
+  delta: 1 | -1,
   now: Date
 ): Promise<void> {
   for (const { subject, maxCount } of limits) {
@@ -32,11 +33,11 @@ export async function countSmsMessage(
     const { messageCount } = requireFound(
       await transaction.smsCounters.findOne(key, { lock: 'wait' })
     );
-    if (messageCount >= maxCount) {
+    if (delta > 0 && messageCount >= maxCount) {
       throw new ApiError('sms_limit_reached');
     }
     await transaction.smsCounters.update(key, {
-      messageCount: messageCount + 1,
+      messageCount: messageCount + delta,
     });
   }
 }

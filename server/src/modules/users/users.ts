@@ -63,9 +63,10 @@ export async function lockOrCreateUser(
     deletedAt: null,
     anonymisedAt: null,
   });
-  return requireFound(
-    await transaction.users.findOne({ phone }, { lock: 'wait' }),
-    'unauthenticated'
+  // A deletion or phone change can free the number while this transaction waits for the lock.
+  return (
+    (await transaction.users.findOne({ phone }, { lock: 'wait' })) ??
+    lockOrCreateUser(transaction, phone, now)
   );
 }
 

@@ -3,8 +3,11 @@ import { refundPayment } from '../../workflows/payments/refundPayment';
 import type { HandlerGroup } from '../RouteHandlers';
 
 export const shopTerminalHandlers = {
-  listShopPayments: ({ caller, query }, { store }) =>
-    listPayments(store, { shopId: caller.shopId }, query),
+  listShopPayments: (
+    { caller: { shopId }, query: { receiptNo, ...page } },
+    { store }
+  ) =>
+    listPayments(store, receiptNo ? { shopId, receiptNo } : { shopId }, page),
   refundShopPayment: async ({ caller, params }, context) =>
     toPayment(
       await refundPayment(

@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@komadome/core';
+import { eraseMethodDetails } from '../../modules/paymentMethods/paymentMethods';
 import { eraseProfile } from '../../modules/users/users';
 import type { ServerContext } from '../../ServerContext';
 
@@ -38,6 +39,7 @@ function anonymiseNextUser({ store, clock }: ServerContext): Promise<boolean> {
       { userId: user.id },
       { method: null, providerRef: null, idempotencyKey: null }
     );
+    await eraseMethodDetails(transaction, user.id);
     await eraseProfile(transaction, user, now);
     return true;
   });

@@ -1,10 +1,11 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { Language, RouteResponse } from '@komadome/core';
 import {
-  allowImmediateResend,
+  deleteUntriedSmsCode,
   issueSmsCode,
 } from '../../modules/smsCodes/smsCodes';
 import {
-  countSmsMessage,
+  changeSmsCounts,
   SMS_DAILY_LIMIT_PER_PHONE,
 } from '../../modules/smsCodes/smsLimits';
 import type { ServerContext } from '../../ServerContext';
@@ -27,6 +28,15 @@ export async function sendSmsCode(
   }: { phone: string; ipAddress: string; language: Language }
 ): Promise<RouteResponse<'sendSmsCode'>> {
   const now = clock.now();
+  const limits = [
+    { subject: phone, maxCount: SMS_DAILY_LIMIT_PER_PHONE },
+    // One IPv6 subscriber holds a whole /64.
+    {
+      subject: normalizeIP(ipAddress),
+      maxCount: config.smsDailyLimits.perIpAddress,
+    },
+    { subject: 'total', maxCount: config.smsDailyLimits.total },
+  ];
   const code = await store.runTransaction(async (transaction) => {
     const issuedCode = await issueSmsCode(
       transaction,
@@ -34,12 +44,7 @@ export async function sendSmsCode(
       phone,
       now
     );
-    const limits = [
-      { subject: phone, maxCount: SMS_DAILY_LIMIT_PER_PHONE },
-      { subject: ipAddress, maxCount: config.smsDailyLimits.perIpAddress },
-      { subject: 'total', maxCount: config.smsDailyLimits.total },
-    ];
-    await countSmsMessage(transaction, config.secretKey, limits, now);
+    await changeSmsCounts(transaction, config.secretKey, limits, 1, now);
     return issuedCode;
   });
   try {
@@ -48,7 +53,11 @@ export async function sendSmsCode(
       formatMessage(code.verificationCode, language)
     );
   } catch (error) {
-    await allowImmediateResend(store, code, now);
+    await store.runTransaction(async (transaction) => {
+      if (await deleteUntriedSmsCode(transaction, code)) {
+        await changeSmsCounts(transaction, config.secretKey, limits, -1, now);
+      }
+    });
     throw new ApiError('sms_delivery_failed', { cause: error });
   }
   return {

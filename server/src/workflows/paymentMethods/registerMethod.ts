@@ -11,7 +11,7 @@ import type {
 import type { ProcessorRegistration } from '../../integrations/processor/processorSchemas';
 import {
   addMethod,
-  assertMethodCapacity,
+  findCapacityError,
   toPaymentMethod,
 } from '../../modules/paymentMethods/paymentMethods';
 import { findRegistrationError } from '../../modules/paymentMethods/registrationRules';
@@ -69,7 +69,8 @@ function settleRegistration(
     }
     const failureCode = user.deletedAt
       ? 'registration_cancelled'
-      : findRegistrationError(outcome, now);
+      : (findRegistrationError(outcome, now) ??
+        (outcome.method && (await findCapacityError(transaction, userId))));
     if (failureCode) {
       const providerRef = outcome.method?.providerRef;
       if (providerRef) {
@@ -137,7 +138,7 @@ export async function registerMethod(
   request: { kind: 'card'; cardToken: string } | { kind: WalletKind }
 ): Promise<MethodRegistration> {
   const { store, clock, config, paymentProcessor } = context;
-  await assertMethodCapacity(store, userId);
+  throwIfError(await findCapacityError(store, userId));
   const pendingRegistration: MethodRegistrationRow = {
     id: generateId(),
     userId,

@@ -6,10 +6,14 @@ async function removeMethod(
   { store, paymentProcessor }: ServerContext,
   { id, userId, providerRef }: PaymentMethodRow
 ): Promise<void> {
-  if (!(await hasOutstandingProcessorWork(store, { userId, methodId: id }))) {
-    await paymentProcessor.removeMethod(providerRef);
-    await store.paymentMethods.delete({ id });
+  if (await hasOutstandingProcessorWork(store, { userId, methodId: id })) {
+    return;
   }
+  // A processor may give a wallet or card that is registered again its earlier providerRef.
+  if (!(await store.paymentMethods.findOne({ providerRef, deletedAt: null }))) {
+    await paymentProcessor.removeMethod(providerRef);
+  }
+  await store.paymentMethods.delete({ id });
 }
 
 /** Removes each deleted method at the processor once its charges and refunds have finished. */

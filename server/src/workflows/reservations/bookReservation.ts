@@ -9,7 +9,7 @@ import { findPage, mapPage } from '../../database/pagination';
 import { hashRequest, toPayment } from '../../modules/payments/payments';
 import { toReservation } from '../../modules/reservations/reservations';
 import type { ServerContext } from '../../ServerContext';
-import { requireFound } from '../../support/ApiError';
+import { ApiError, requireFound } from '../../support/ApiError';
 import { prepareReservationPurchase } from '../payments/purchases/reservationPurchase';
 import { startPayment } from '../payments/startPayment';
 
@@ -33,6 +33,10 @@ export async function bookReservation(
     preparePurchase: (transaction, user) =>
       prepareReservationPurchase(context, transaction, user, request),
   });
+  // Only a repeat can differ here: a new booking at another price was refused before its payment existed.
+  if (payment.grossYen !== (request.expectedPriceYen ?? payment.grossYen)) {
+    throw new ApiError('idempotency_conflict');
+  }
   const reservation = requireFound(
     await context.store.reservations.findOne({
       id: requireFound(payment.reservationId),
