@@ -46,6 +46,10 @@ export function findApiKey(
   });
 }
 
+export function listApiKeys(tables: Tables): Promise<ApiKeyRow[]> {
+  return tables.apiKeys.findMany({}, { orderBy: ['createdAt', 'id'] });
+}
+
 export async function markApiKeyRevoked(
   tables: Tables,
   id: string,
