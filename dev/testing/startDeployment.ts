@@ -50,6 +50,9 @@ const BASE_ENVIRONMENT = {
   SHUTDOWN_DRAIN_SECONDS: '0',
 };
 
+/** Distinguishes the test's own database connections from those of the instances. */
+const TEST_APPLICATION_NAME = 'komadome-test';
+
 export interface Deployment {
   /** The working directory of instances and commands. */
   buildDirectory: string;
@@ -66,6 +69,8 @@ export interface Deployment {
     commandArguments: string[],
     overrides?: Environment
   ): Promise<CommandResult>;
+  /** Terminates the instances' connections to this database, and returns their number. */
+  terminateConnections(): Promise<number>;
   /** Kills the instances and deletes the build. The caller drops the database. */
   close(): Promise<void>;
 }
@@ -81,8 +86,10 @@ export async function startDeployment(
     systemClock,
     0
   );
-  // Tests terminate this pool's idle connections along with those of the instances.
-  const pool = createPool({ databaseUrl, onError: () => {} });
+  const poolUrl = new URL(databaseUrl);
+  poolUrl.searchParams.set('application_name', TEST_APPLICATION_NAME);
+  // A lost connection also fails the query that uses it, so it needs no second report.
+  const pool = createPool({ databaseUrl: poolUrl.href, onError: () => {} });
   const store = createPostgresStore(pool);
   const instances: ProductionInstance[] = [];
   const environment = {
@@ -121,6 +128,14 @@ export async function startDeployment(
         ...environment,
         ...overrides,
       }),
+    async terminateConnections() {
+      const { rows } = await pool.query(
+        `select pg_terminate_backend(pid) from pg_stat_activity
+         where datname = current_database() and usename = current_user and application_name <> $1`,
+        [TEST_APPLICATION_NAME]
+      );
+      return rows.length;
+    },
     async close() {
       await Promise.all(instances.map((instance) => instance.stop('SIGKILL')));
       await Promise.all([
