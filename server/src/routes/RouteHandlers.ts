@@ -20,12 +20,15 @@ export type HandlerRequest<Name extends RouteName> =
     ipAddress: string;
   };
 
-/** The response schema removes every field that it does not declare, so a handler may return a wider object. */
+/**
+ * The response schema removes every field that it does not declare, so a handler may return a wider object.
+ * A Buffer is sent as ready JSON, without that check.
+ */
 export type RouteHandlers = {
   [Name in RouteName]: (
     request: HandlerRequest<Name>,
     context: ServerContext
-  ) => Promise<RouteResponse<Name>> | RouteResponse<Name>;
+  ) => Promise<RouteResponse<Name>> | RouteResponse<Name> | Buffer;
 };
 
 export type HandlerGroup = Partial<RouteHandlers>;
