@@ -77,6 +77,12 @@ test.each([
   }
 );
 
+test('skips the amount check while the limits are unknown', () => {
+  expect(
+    findMethodError(WALLET, { ...USAGE, netYen: 1, limits: undefined })
+  ).toBeNull();
+});
+
 test('names a card by brand and last digits, and a wallet in the language', () => {
   expect(formatMethodName(CARD, 'ja')).toBe('Visa •••• 4242');
   expect(formatMethodName(WALLET, 'ja')).toBe('メルペイ');

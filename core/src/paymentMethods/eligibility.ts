@@ -15,7 +15,8 @@ export interface MethodUsage {
   context: PaymentContext;
   /** null when the amount is not known yet, as on the machine QR screen. */
   netYen: number | null;
-  limits: MethodLimits;
+  /** undefined until the app has loaded them; the amount is then left to the server. */
+  limits: MethodLimits | undefined;
   now: Instant;
 }
 
@@ -72,7 +73,7 @@ export function findMethodError(
   if (!isBrandAccepted(method, context)) {
     return 'brand_not_accepted';
   }
-  if (!netYen) {
+  if (!netYen || !limits) {
     return null;
   }
   const { minYen, maxYen } = limits[method.kind];
