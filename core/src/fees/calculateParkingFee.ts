@@ -6,8 +6,13 @@ import {
   toIsoTimestamp,
   type TimeInterval,
 } from '../time';
+import {
+  intersectIntervals,
+  splitInterval,
+  subtractIntervals,
+} from './intervals';
 import { listRuleWindows, type RuleWindow } from './ruleWindows';
-import type { FeeLineItem, FeeRule, ParkingFee, Tariff } from './schemas';
+import type { FeeLineItem, ParkingFee, Tariff } from './schemas';
 
 export interface Stay extends TimeInterval {
   /** Reserved time, which is not billed. Sorted and disjoint. */
@@ -26,19 +31,6 @@ function sumCharges(charges: Charge[]): number {
   return charges.reduce((totalYen, charge) => totalYen + charge.amountYen, 0);
 }
 
-function splitInterval(
-  { startMs, endMs }: TimeInterval,
-  getPeriodEndMs: (periodStartMs: number) => number
-): TimeInterval[] {
-  const periods: TimeInterval[] = [];
-  for (let periodStartMs = startMs; periodStartMs < endMs;) {
-    const periodEndMs = Math.min(endMs, getPeriodEndMs(periodStartMs));
-    periods.push({ startMs: periodStartMs, endMs: periodEndMs });
-    periodStartMs = periodEndMs;
-  }
-  return periods;
-}
-
 function applyCap(
   charges: Charge[],
   kind: 'cap' | 'sessionCap',
@@ -51,42 +43,53 @@ function applyCap(
     : charges;
 }
 
-function priceRuleWindow(window: RuleWindow): Charge[] {
+/** The parts before and after reserved time are rounded separately and share one cap. */
+function priceRuleWindow(
+  window: RuleWindow,
+  reservedIntervals: TimeInterval[]
+): Charge[] {
   const { unitMinutes, unitYen, maxYen, maxWindowHours } = window.rule;
   const periodMs = (maxWindowHours ?? Infinity) * HOUR_MS;
+  const priceUnits = (interval: TimeInterval): Charge => {
+    const unitCount = Math.ceil(
+      (interval.endMs - interval.startMs) / (unitMinutes * MINUTE_MS)
+    );
+    return {
+      kind: 'units',
+      interval,
+      unitMinutes,
+      unitYen,
+      unitCount,
+      amountYen: unitCount * unitYen,
+    };
+  };
   return splitInterval(window, (startMs) => startMs + periodMs).flatMap(
-    (interval) => {
-      const unitCount = Math.ceil(
-        (interval.endMs - interval.startMs) / (unitMinutes * MINUTE_MS)
-      );
-      const units: Charge = {
-        kind: 'units',
-        interval,
-        unitMinutes,
-        unitYen,
-        unitCount,
-        amountYen: unitCount * unitYen,
-      };
-      return applyCap([units], 'cap', maxYen, interval);
-    }
+    (period) =>
+      applyCap(
+        subtractIntervals(period, reservedIntervals).map(priceUnits),
+        'cap',
+        maxYen,
+        period
+      )
   );
 }
 
-function priceByRules(feeRules: FeeRule[], interval: TimeInterval): Charge[] {
-  return listRuleWindows(feeRules, interval).flatMap(priceRuleWindow);
-}
-
-function priceInterval(
+function priceStay(
   { feeRules, sessionFeeCap }: Tariff,
-  interval: TimeInterval
+  stay: TimeInterval,
+  reservedIntervals: TimeInterval[]
 ): Charge[] {
+  const priceByRules = (period: TimeInterval): Charge[] =>
+    listRuleWindows(feeRules, period).flatMap((window) =>
+      priceRuleWindow(window, reservedIntervals)
+    );
   if (!sessionFeeCap) {
-    return priceByRules(feeRules, interval);
+    return priceByRules(stay);
   }
   const { maxYen, periodHours, isRecurring } = sessionFeeCap;
   const isCapped = (startMs: number): boolean =>
-    isRecurring || startMs === interval.startMs;
-  const periods = splitInterval(interval, (startMs) => {
+    isRecurring || startMs === stay.startMs;
+  const periods = splitInterval(stay, (startMs) => {
     if (!isCapped(startMs)) {
       return Infinity;
     }
@@ -96,7 +99,7 @@ function priceInterval(
   });
   return periods.flatMap((period) =>
     applyCap(
-      priceByRules(feeRules, period),
+      priceByRules(period),
       'sessionCap',
       isCapped(period.startMs) ? maxYen : null,
       period
@@ -111,27 +114,18 @@ function listCharges(tariff: Tariff, stay: Stay): Charge[] {
   if (stay.endMs - stay.startMs <= (tariff.graceMinutes ?? 0) * MINUTE_MS) {
     return [{ kind: 'grace', interval: stay, amountYen: 0 }];
   }
-  const charges: Charge[] = [];
-  let billedFromMs = stay.startMs;
-  for (const reserved of stay.reservedIntervals ?? []) {
-    const interval = {
-      startMs: Math.max(billedFromMs, reserved.startMs),
-      endMs: Math.min(stay.endMs, reserved.endMs),
-    };
-    if (interval.startMs < interval.endMs) {
-      charges.push(
-        ...priceInterval(tariff, {
-          startMs: billedFromMs,
-          endMs: interval.startMs,
-        }),
-        { kind: 'reserved', interval, amountYen: 0 }
-      );
-      billedFromMs = interval.endMs;
-    }
-  }
-  charges.push(
-    ...priceInterval(tariff, { startMs: billedFromMs, endMs: stay.endMs })
+  const reservedIntervals = intersectIntervals(
+    stay,
+    stay.reservedIntervals ?? []
   );
+  const charges = [
+    ...priceStay(tariff, stay, reservedIntervals),
+    ...reservedIntervals.map((interval): Charge => ({
+      kind: 'reserved',
+      interval,
+      amountYen: 0,
+    })),
+  ].sort((left, right) => left.interval.endMs - right.interval.endMs);
   const creditYen = Math.min(stay.settledYen ?? 0, sumCharges(charges));
   return creditYen > 0
     ? [...charges, { kind: 'settled', interval: stay, amountYen: -creditYen }]

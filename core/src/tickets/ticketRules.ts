@@ -2,6 +2,7 @@ import type { ParkingFee } from '../fees';
 import { toTokyoDate, type Instant } from '../time';
 import type { Ticket } from './schemas';
 
+type TicketValue = Pick<Ticket, 'valueYen' | 'valueMinutes'>;
 type TicketValidity = Pick<Ticket, 'status' | 'validUntil'>;
 
 export interface TicketDiscount {
@@ -57,18 +58,25 @@ function convertMinutesToYen(
     : 0;
 }
 
+export function sumTicketValues(tickets: TicketValue[]): {
+  valueYen: number;
+  valueMinutes: number;
+} {
+  const sumField = (field: keyof TicketValue): number =>
+    tickets.reduce((total, ticket) => total + (ticket[field] ?? 0), 0);
+  return {
+    valueYen: sumField('valueYen'),
+    valueMinutes: sumField('valueMinutes'),
+  };
+}
+
 export function calculateTicketDiscount(
-  tickets: Pick<Ticket, 'valueYen' | 'valueMinutes'>[],
+  tickets: TicketValue[],
   fee: ParkingFee
 ): TicketDiscount {
-  const totalMinutes = tickets.reduce(
-    (total, ticket) => total + (ticket.valueMinutes ?? 0),
-    0
-  );
-  const valueYen = tickets.reduce(
-    (total, ticket) => total + (ticket.valueYen ?? 0),
-    convertMinutesToYen(totalMinutes, fee)
-  );
+  const totals = sumTicketValues(tickets);
+  const valueYen =
+    totals.valueYen + convertMinutesToYen(totals.valueMinutes, fee);
   const discountYen = Math.min(valueYen, fee.feeYen);
   return { discountYen, forfeitedYen: valueYen - discountYen };
 }
