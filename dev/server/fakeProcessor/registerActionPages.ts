@@ -65,6 +65,12 @@ function getChargeAction(
   };
 }
 
+/** The browser fake of the web view is an iframe, whose parent cannot observe a redirect. */
+function renderNavigationMessage(navigationUrl: string): string {
+  const message = JSON.stringify({ navigationUrl }).replaceAll('<', '\\u003c');
+  return `<!doctype html><script>parent.postMessage(${message}, '*')</script>`;
+}
+
 export function registerActionPages(
   app: FastifyInstance,
   processor: FakePaymentProcessor
@@ -78,15 +84,16 @@ export function registerActionPages(
           ? getChargeAction
           : getRegistrationAction;
       const action = getAction(processor, request.params.id);
+      reply.type('text/html; charset=utf-8');
       if (request.method === 'POST' && action.isOpen) {
         await action.applyDecision(
           decisionFormSchema.parse(request.body).decision
         );
-        return reply.redirect(action.returnUrl, 303);
+        return request.headers['sec-fetch-dest'] === 'iframe'
+          ? reply.send(renderNavigationMessage(action.returnUrl))
+          : reply.redirect(action.returnUrl, 303);
       }
-      return reply
-        .type('text/html; charset=utf-8')
-        .send(renderActionPage(action, getLanguage(request)));
+      return reply.send(renderActionPage(action, getLanguage(request)));
     },
   });
 }
