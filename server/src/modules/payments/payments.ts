@@ -26,6 +26,20 @@ export function toPayment(payment: PaymentRow): Payment {
   };
 }
 
+/** The stored retryQuote outlives its expiry, after which a response must not offer it. */
+export function omitExpiredRetryQuote<
+  Result extends Pick<Payment, 'retryQuote'>,
+>(result: Result, now: Date): Result {
+  return result.retryQuote && new Date(result.retryQuote.expiresAt) <= now
+    ? { ...result, retryQuote: null }
+    : result;
+}
+
+/** Returns the payment as its owner sees it at now. */
+export function describePayment(payment: PaymentRow, now: Date): Payment {
+  return omitExpiredRetryQuote(toPayment(payment), now);
+}
+
 /** Returns YYMMDD-XXXXX-XXXXX. The random part reveals nothing about sales volume. */
 export function generateReceiptNo(now: Date): string {
   return [

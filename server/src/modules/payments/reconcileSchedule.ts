@@ -6,10 +6,10 @@ import type { PaymentRow } from '../../database/tables';
 const FIRST_DELAY_MS = 2 * SECOND_MS;
 const MAX_DELAY_MS = 60 * SECOND_MS;
 
-export type ReconcileSchedule = Pick<
-  PaymentRow,
-  'reconcileAt' | 'reconcileCount'
->;
+interface ReconcileSchedule {
+  reconcileAt: Date;
+  reconcileCount: number;
+}
 
 /** The delay doubles with reconcileCount, up to MAX_DELAY_MS. */
 export function scheduleReconciliation(
@@ -25,6 +25,17 @@ export function scheduleReconciliation(
   };
 }
 
+/** The backoff never postpones the cancellation of an action past cancelAt. */
+function scheduleNextAttempt(
+  { reconcileCount, cancelAt }: PaymentRow,
+  now: Date
+): ReconcileSchedule {
+  const schedule = scheduleReconciliation(now, reconcileCount + 1);
+  return cancelAt && cancelAt > now && cancelAt < schedule.reconcileAt
+    ? { ...schedule, reconcileAt: cancelAt }
+    : schedule;
+}
+
 /** Returns due payments after moving their reconcileAt ahead, so that no other instance takes them and a crash loses none. */
 export function claimDuePayments(
   store: Store,
@@ -38,11 +49,7 @@ export function claimDuePayments(
       { orderBy: ['reconcileAt'], limit, lock: 'skipLocked' }
     )) {
       claimedPayments.push(
-        await updateRow(
-          payments,
-          payment,
-          scheduleReconciliation(now, payment.reconcileCount + 1)
-        )
+        await updateRow(payments, payment, scheduleNextAttempt(payment, now))
       );
     }
     return claimedPayments;

@@ -34,18 +34,18 @@ export function issueMemberCardToken(
   );
 }
 
-/** Returns the id of the token's member. */
-export async function verifyMemberCardToken(
+/** Throws unless token is an unexpired memberCard token of userId. */
+export async function assertMemberCardToken(
   tables: Tables,
+  userId: string,
   token: string,
   now: Date
-): Promise<string> {
-  const { userId, expiresAt } = requireFound(
-    await findQrToken(tables, 'memberCard', token),
-    'member_card_unknown'
-  );
-  if (expiresAt <= now) {
+): Promise<void> {
+  const storedToken = await findQrToken(tables, 'memberCard', token);
+  if (storedToken?.userId !== userId) {
+    throw new ApiError('member_card_unknown');
+  }
+  if (storedToken.expiresAt <= now) {
     throw new ApiError('member_card_expired');
   }
-  return userId;
 }

@@ -28,6 +28,14 @@ async function getTickets(
   return tickets;
 }
 
+function assertNoOtherOwner(tickets: TicketRow[], userId: string): void {
+  if (
+    tickets.some((ticket) => ticket.userId !== null && ticket.userId !== userId)
+  ) {
+    throw new ApiError('ticket_already_claimed');
+  }
+}
+
 /** Throws unless a machine can accept every code. */
 export async function getTicketsByCode(
   tables: Tables,
@@ -62,35 +70,48 @@ export async function getUsableTickets(
   const readTickets = (await getTicketsByCode(tables, ticketCodes, now)).filter(
     ({ id }) => !ticketIds.includes(id)
   );
-  if (
-    readTickets.some(
-      (ticket) => ticket.userId !== null && ticket.userId !== userId
-    )
-  ) {
-    throw new ApiError('ticket_already_claimed');
-  }
+  assertNoOtherOwner(readTickets, userId);
   if (chosenTickets.length + readTickets.length > MAX_TICKETS_PER_PAYMENT) {
     throw new ApiError('too_many_tickets');
   }
   return [...chosenTickets, ...readTickets];
 }
 
-/** Updates in id order, so that payments with overlapping tickets cannot deadlock. */
+/** Locks in id order, so that payments with overlapping tickets cannot deadlock. Returns the rows as they were. */
+async function updateUnusedTickets(
+  transaction: Transaction,
+  ticketCodes: string[],
+  changes: Partial<TicketRow>
+): Promise<TicketRow[]> {
+  if (ticketCodes.length === 0) {
+    return [];
+  }
+  const tickets = await transaction.tickets.findMany(
+    { ticketCode: { in: ticketCodes }, status: 'unused' },
+    { orderBy: ['id'], lock: 'wait' }
+  );
+  await transaction.tickets.update(
+    { id: { in: tickets.map(({ id }) => id) } },
+    changes
+  );
+  return tickets;
+}
+
+/** Throws when a ticket was applied or claimed by someone else after getUsableTickets read it. */
 export async function applyTickets(
   transaction: Transaction,
   tickets: TicketRow[],
-  paymentId: string
+  payment: PaymentRow
 ): Promise<void> {
-  for (const id of tickets.map((ticket) => ticket.id).sort()) {
-    if (
-      (await transaction.tickets.update(
-        { id, status: 'unused' },
-        { status: 'applied', paymentId }
-      )) === 0
-    ) {
-      throw new ApiError('ticket_applied');
-    }
+  const appliedTickets = await updateUnusedTickets(
+    transaction,
+    tickets.map(({ ticketCode }) => ticketCode),
+    { status: 'applied', paymentId: payment.id }
+  );
+  if (appliedTickets.length !== tickets.length) {
+    throw new ApiError('ticket_applied');
   }
+  assertNoOtherOwner(appliedTickets, payment.userId);
 }
 
 async function updatePaymentTickets(
@@ -125,8 +146,5 @@ export async function consumeTicketCodes(
   transaction: Transaction,
   ticketCodes: string[]
 ): Promise<void> {
-  await transaction.tickets.update(
-    { ticketCode: { in: ticketCodes }, status: 'unused' },
-    { status: 'used' }
-  );
+  await updateUnusedTickets(transaction, ticketCodes, { status: 'used' });
 }

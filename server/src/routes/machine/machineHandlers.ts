@@ -5,7 +5,10 @@ import {
   toMachineTransaction,
 } from '../../modules/machineTransactions/machineTransactions';
 import { listCurrentSessions } from '../../modules/parkingSessions/parkingSessions';
-import { getPayment } from '../../modules/payments/payments';
+import {
+  getPayment,
+  omitExpiredRetryQuote,
+} from '../../modules/payments/payments';
 import { payAtMachine } from '../../workflows/machine/payAtMachine';
 import { recordCashPayment } from '../../workflows/machine/recordCashPayment';
 import {
@@ -44,19 +47,31 @@ export const machineHandlers = {
     ),
   createMachineQuote: ({ caller, body }, context) =>
     createMachineQuote(context, caller.lotId, body),
-  payMachineTransaction: ({ caller, params, body }, context) =>
-    payAtMachine(context, { lotId: caller.lotId, ...params }, body),
-  async getMachineTransaction({ caller, params }, { store }) {
+  payMachineTransaction: async ({ caller, params, body }, context) =>
+    omitExpiredRetryQuote(
+      await payAtMachine(context, { lotId: caller.lotId, ...params }, body),
+      context.clock.now()
+    ),
+  async getMachineTransaction({ caller, params }, { store, clock }) {
     const machineTransaction = await getMachineTransaction(store, {
       lotId: caller.lotId,
       ...params,
     });
     const { paymentId } = machineTransaction;
-    return toMachineTransaction(
-      machineTransaction,
-      paymentId ? await getPayment(store, { id: paymentId }) : null
+    const payment = paymentId
+      ? await getPayment(store, { id: paymentId })
+      : null;
+    return omitExpiredRetryQuote(
+      toMachineTransaction(machineTransaction, payment),
+      clock.now()
     );
   },
-  reverseMachineTransaction: ({ caller, params }, context) =>
-    reverseMachineTransaction(context, { lotId: caller.lotId, ...params }),
+  reverseMachineTransaction: async ({ caller, params }, context) =>
+    omitExpiredRetryQuote(
+      await reverseMachineTransaction(context, {
+        lotId: caller.lotId,
+        ...params,
+      }),
+      context.clock.now()
+    ),
 } satisfies HandlerGroup;

@@ -1,7 +1,9 @@
+import { mapPage } from '../../database/pagination';
 import {
+  describePayment,
   getPayment,
   listPayments,
-  toPayment,
+  omitExpiredRetryQuote,
 } from '../../modules/payments/payments';
 import { getShop } from '../../modules/shops/shops';
 import { advancePayment } from '../../workflows/payments/advancePayment';
@@ -12,34 +14,50 @@ import type { HandlerGroup } from '../RouteHandlers';
 export const paymentHandlers = {
   getShop: ({ params }, { store }) => getShop(store, params.id),
   createPayment: async ({ caller, headers, body }, context) =>
-    toPayment(
-      await payFromApp(context, caller.userId, headers['idempotency-key'], body)
+    describePayment(
+      await payFromApp(
+        context,
+        caller.userId,
+        headers['idempotency-key'],
+        body
+      ),
+      context.clock.now()
     ),
-  listPayments: (
+  listPayments: async (
     { caller: { userId }, query: { idempotencyKey, ...page } },
-    { store }
+    { store, clock }
   ) =>
-    listPayments(
-      store,
-      idempotencyKey ? { userId, idempotencyKey } : { userId },
-      page
+    mapPage(
+      await listPayments(
+        store,
+        idempotencyKey ? { userId, idempotencyKey } : { userId },
+        page
+      ),
+      (payment) => omitExpiredRetryQuote(payment, clock.now())
     ),
-  getPayment: async ({ caller, params }, { store }) =>
-    toPayment(
-      await getPayment(store, { id: params.id, userId: caller.userId })
+  getPayment: async ({ caller, params }, { store, clock }) =>
+    describePayment(
+      await getPayment(store, { id: params.id, userId: caller.userId }),
+      clock.now()
     ),
   async refreshPayment({ caller, params }, context) {
     const payment = await getPayment(context.store, {
       id: params.id,
       userId: caller.userId,
     });
-    return toPayment(await advancePayment(context, payment));
+    return describePayment(
+      await advancePayment(context, payment),
+      context.clock.now()
+    );
   },
   async cancelPayment({ caller, params }, context) {
     const payment = await getPayment(context.store, {
       id: params.id,
       userId: caller.userId,
     });
-    return toPayment(await cancelPayment(context, payment));
+    return describePayment(
+      await cancelPayment(context, payment),
+      context.clock.now()
+    );
   },
 } satisfies HandlerGroup;

@@ -7,42 +7,49 @@ import {
 } from '@komadome/core';
 import { listFacilityBenefits } from '../../modules/benefits/benefits';
 import { getLot } from '../../modules/lots/lots';
-import { recordMemberScan } from '../../modules/points/memberScans';
-import { verifyMemberCardToken } from '../../modules/qrTokens/memberCardTokens';
+import {
+  hasMemberScan,
+  recordMemberScan,
+} from '../../modules/points/memberScans';
+import { assertMemberCardToken } from '../../modules/qrTokens/memberCardTokens';
 import type { ServerContext } from '../../ServerContext';
-import { ApiError } from '../../support/ApiError';
+import { requireFound } from '../../support/ApiError';
 import { changePoints } from './changePoints';
 
 /** Returns the id of the member whose QR code or barcode is scanPayload. */
 async function identifyMember(
   { store, clock }: ServerContext,
-  scanPayload: string
+  lotId: string,
+  { transactionId, scanPayload }: MemberScan
 ): Promise<string> {
   const content = parseQrPayload(scanPayload);
   const isQrCode = content?.kind === 'memberCard';
   const memberNo = isQrCode ? content.memberNo : removeSeparators(scanPayload);
-  const member = /^\d+$/.test(memberNo)
-    ? await store.users.findOne({ memberNo, deletedAt: null })
-    : null;
+  const { id: userId } = requireFound(
+    /^\d+$/.test(memberNo)
+      ? await store.users.findOne({ memberNo, deletedAt: null })
+      : null,
+    'member_card_unknown'
+  );
+  // A repeat must get the first answer, although its token may have expired since.
   if (
-    !member ||
-    (isQrCode &&
-      member.id !==
-        (await verifyMemberCardToken(store, content.token, clock.now())))
+    isQrCode &&
+    !(await hasMemberScan(store, { lotId, transactionId, userId }))
   ) {
-    throw new ApiError('member_card_unknown');
+    await assertMemberCardToken(store, userId, content.token, clock.now());
   }
-  return member.id;
+  return userId;
 }
 
 /** A scan without amountYen only checks the card, and leaves transactionId free for the purchase. */
 export async function scanMemberCard(
   context: ServerContext,
   lotId: string,
-  { transactionId, scanPayload, amountYen }: MemberScan
+  scan: MemberScan
 ): Promise<RouteResponse<'scanMemberCard'>> {
   const { store, clock } = context;
-  const userId = await identifyMember(context, scanPayload);
+  const { transactionId, amountYen } = scan;
+  const userId = await identifyMember(context, lotId, scan);
   const pointsEarned = calculatePoints(amountYen ?? 0);
   if (amountYen !== null) {
     await store.runTransaction(async (transaction) => {

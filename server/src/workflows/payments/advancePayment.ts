@@ -55,9 +55,7 @@ async function finishProcessorWork(
         await fetchOutcome(context, payment)
       )
     : payment;
-  return settledPayment.refundStatus === 'pending'
-    ? advanceRefund(context, settledPayment)
-    : settledPayment;
+  return advanceRefund(context, settledPayment);
 }
 
 /** Returns the result of operation, or the payment as it stands when operation fails or exceeds timeoutMs. */

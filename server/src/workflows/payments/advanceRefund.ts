@@ -7,7 +7,7 @@ import { updatePayment } from './lockPayment';
 const REFUND_ATTEMPT_LIMIT = 5;
 
 /** Sends or queries the current refund attempt. Only a confirmed failure leads to a new refund id. */
-export async function advanceRefund(
+export async function sendRefundAttempt(
   context: ServerContext,
   unlockedPayment: PaymentRow
 ): Promise<PaymentRow> {
@@ -40,4 +40,18 @@ export async function advanceRefund(
       ...(isLastAttempt && { refundStatus: 'failed', reconcileAt: null }),
     });
   });
+}
+
+/**
+ * Advances the first attempt of a pending refund. Retries are left to the reconciler's backoff, because the
+ * webhook of each failure would otherwise start the next attempt and exhaust them all at once.
+ */
+export async function advanceRefund(
+  context: ServerContext,
+  payment: PaymentRow
+): Promise<PaymentRow> {
+  const isFirstAttempt = payment.failedRefundCount % REFUND_ATTEMPT_LIMIT === 0;
+  return payment.refundStatus === 'pending' && isFirstAttempt
+    ? sendRefundAttempt(context, payment)
+    : payment;
 }

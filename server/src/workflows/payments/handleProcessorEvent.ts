@@ -12,10 +12,8 @@ async function handleChargeUpdate(
   const payment = await context.store.payments.findOne({ id: paymentId });
   const charge =
     payment && (await context.paymentProcessor.getCharge(paymentId));
-  const settledPayment =
-    payment && charge && (await settlePayment(context, payment, charge));
-  if (settledPayment?.refundStatus === 'pending') {
-    await advanceRefund(context, settledPayment);
+  if (payment && charge) {
+    await advanceRefund(context, await settlePayment(context, payment, charge));
   }
 }
 

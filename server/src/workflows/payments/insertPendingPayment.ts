@@ -87,7 +87,7 @@ export async function insertPendingPayment(
     failedRefundCount: 0,
   };
   await transaction.payments.insert(payment);
-  await applyTickets(transaction, tickets, payment.id);
+  await applyTickets(transaction, tickets, payment);
   publishPayment(context, transaction, payment);
   return payment;
 }

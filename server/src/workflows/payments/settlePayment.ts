@@ -65,6 +65,7 @@ function recordLateSuccess(
     ...requestRefund(payment, now),
     reversedAt: payment.reversedAt ?? now,
     reversalReason: payment.reversalReason ?? 'late_success',
+    failureCode: null,
     actionUrl: null,
   });
 }

@@ -1,5 +1,5 @@
 import type { TokenSeries } from '@komadome/core';
-import { getPayment, toPayment } from '../../modules/payments/payments';
+import { describePayment, getPayment } from '../../modules/payments/payments';
 import { getSeries, type SeriesKey } from '../../modules/qrTokens/tokenSeries';
 import type { ServerContext } from '../../ServerContext';
 
@@ -10,7 +10,7 @@ export async function describeSeries(
   const { paymentId, lastRejection, endedAt } = await getSeries(store, key);
   return {
     payment: paymentId
-      ? toPayment(await getPayment(store, { id: paymentId }))
+      ? describePayment(await getPayment(store, { id: paymentId }), clock.now())
       : null,
     lastRejection,
     endedAt: endedAt?.toISOString() ?? null,

@@ -18,7 +18,11 @@ import {
 } from '../../../modules/parkingSessions/quotes';
 import { getUsableTickets } from '../../../modules/tickets/ticketUsage';
 import type { ServerContext } from '../../../ServerContext';
-import { requireFound, throwIfError } from '../../../support/ApiError';
+import {
+  ApiError,
+  requireFound,
+  throwIfError,
+} from '../../../support/ApiError';
 import { updateSession } from '../../parking/updateSession';
 import type { PreparedPurchase, PurchaseLocker } from './types';
 
@@ -56,14 +60,14 @@ export async function prepareParkingPurchase(
     quoteVersion,
     userId: machineLotId ? null : user.id,
   });
-  throwIfError(
-    session.status === 'paying'
-      ? 'payment_in_progress'
-      : findSessionError(session)
-  );
+  throwIfError(findSessionError(session));
   assertQuoteValid(quote, now);
   const lot = await getLot(transaction, session.lotId);
   throwIfError(findPaymentRangeError(user.tier, position, lot));
+  // After the checks above, because this refusal makes a machine scan cancel the other payment's action.
+  if (session.status === 'paying') {
+    throw new ApiError('payment_in_progress');
+  }
   const tickets = await getUsableTickets(
     transaction,
     { userId: user.id, ticketIds, ticketCodes },
@@ -88,7 +92,8 @@ export async function prepareParkingPurchase(
     },
     grossYen: feeYen,
     earnsPoints: lot.earnsPoints,
-    tickets,
+    // Tickets are chosen for a QR code before the fee is known, and a free stay must not consume them.
+    tickets: feeYen > 0 ? tickets : [],
     ticketDiscountYen: calculateTicketDiscount(tickets, quote).discountYen,
   };
 }
