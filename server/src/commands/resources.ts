@@ -21,9 +21,10 @@ import { reportFailure } from './terminal';
 export async function withPool<Result>(
   operation: (pool: pg.Pool) => Promise<Result>
 ): Promise<Result> {
+  // A lost connection matters only to the query that uses it, which rejects.
   const pool = await openDatabase(
     parseEnvironment(databaseVariablesSchema),
-    reportFailure
+    () => {}
   );
   return operation(pool).finally(() => pool.end());
 }
