@@ -38,7 +38,8 @@ export function isBirthDateInPast(birthDate: string, now: Instant): boolean {
 export const phoneSchema = z
   .string()
   .transform(parseMobileNumber)
-  .pipe(z.string('invalid_phone'));
+  .pipe(z.string('invalid_phone'))
+  .describe('A Japanese mobile number, such as 090-1234-5678 or +819012345678');
 
 export const verificationCodeSchema = z
   .string()
@@ -47,12 +48,14 @@ export const verificationCodeSchema = z
     z
       .string()
       .regex(new RegExp(`^\\d{${SMS_CODE_LENGTH}}$`), 'sms_code_malformed')
-  );
+  )
+  .describe('The 6 digits that POST /auth/sms/send sent to phone');
 
 const birthDateSchema = z
   .string()
   .transform(normalizeBirthDate)
-  .refine((date) => dateSchema.safeParse(date).success, 'invalid_birth_date');
+  .refine((date) => dateSchema.safeParse(date).success, 'invalid_birth_date')
+  .describe('A past date, such as 1990-04-01, 1990/4/1 or 19900401');
 
 const emailSchema = z
   .string()
@@ -79,7 +82,9 @@ export const phoneVerificationSchema = z.object({
 export type PhoneVerification = z.infer<typeof phoneVerificationSchema>;
 
 export const deviceDetailsSchema = z.object({
-  installationId: externalIdSchema,
+  installationId: externalIdSchema.describe(
+    'A random id that lasts as long as the app is installed'
+  ),
   platform: createTextSchema(100).optional(),
   model: createTextSchema(100).optional(),
   osVersion: createTextSchema(100).optional(),

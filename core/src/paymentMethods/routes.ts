@@ -26,7 +26,11 @@ export const paymentMethodRoutes = {
     path: '/payment-methods/cards',
     summary: 'Register a tokenised card',
     roles: USER_TIERS,
-    body: z.object({ cardToken: externalIdSchema }),
+    body: z.object({
+      cardToken: externalIdSchema.describe(
+        "The token from the processor's cardTokenUrl, which GET /config names"
+      ),
+    }),
     response: methodRegistrationSchema,
   },
   linkWallet: {

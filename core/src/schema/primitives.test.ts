@@ -19,6 +19,11 @@ test.each([
   ['2027-02-01T12:00:00.000+09:00', true],
   ['2027-02-01T12:00:00', false],
   ['2027-02-30T12:00:00Z', false],
-])('a timestamp needs a real date and an offset: %s', (timestamp, isValid) => {
-  expect(timestampSchema.safeParse(timestamp).success).toBe(isValid);
-});
+  ['0000-01-01T00:00:00Z', false],
+  ['2999-12-31T23:00:00-09:00', false],
+])(
+  'a timestamp needs an offset and a real date from 1900 to 2999: %s',
+  (timestamp, isValid) => {
+    expect(timestampSchema.safeParse(timestamp).success).toBe(isValid);
+  }
+);

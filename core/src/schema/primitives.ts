@@ -3,6 +3,9 @@ import { z } from 'zod';
 /** Control characters and unpaired surrogates, which PostgreSQL text and jsonb reject or alter. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}]/u;
 
+const MIN_TIMESTAMP_MS = Date.UTC(1900, 0);
+const MAX_TIMESTAMP_MS = Date.UTC(3000, 0) - 1;
+
 export const MAX_AMOUNT_YEN = 10_000_000;
 
 export const idSchema = z.guid().toLowerCase();
@@ -21,7 +24,12 @@ export const externalIdSchema = z
     'Expected 1 to 100 printable ASCII characters without spaces'
   );
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .refine((text) => {
+    const epochMs = Date.parse(text);
+    return epochMs >= MIN_TIMESTAMP_MS && epochMs <= MAX_TIMESTAMP_MS;
+  }, 'Expected a year from 1900 to 2999');
 export const dateSchema = z.iso
   .date()
   .regex(/^(19|2\d)/, 'Expected a year from 1900 to 2999');
@@ -34,7 +42,9 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const slugParamsSchema = z.object({ id: slugSchema });
 export const emptyResponseSchema = z.object({});
 export const idempotencyHeadersSchema = z.looseObject({
-  'idempotency-key': externalIdSchema,
+  'idempotency-key': externalIdSchema.describe(
+    '<sessionId>:<quoteVersion> for parking, and otherwise a UUID that is stored before sending'
+  ),
 });
 
 /** One trimmed line of text. A schema message that is an ErrorCode is shown as that code's text. */
@@ -65,8 +75,14 @@ export function createQueryNumberSchema(
 export const queryBooleanSchema = z.union([z.boolean(), z.stringbool()]);
 
 export const pageQuerySchema = z.object({
-  cursor: z.string().max(200).optional(),
-  limit: createQueryNumberSchema(z.int().min(1).max(200)).default(50),
+  cursor: z
+    .string()
+    .max(200)
+    .optional()
+    .describe("The previous page's nextCursor"),
+  limit: createQueryNumberSchema(z.int().min(1).max(200))
+    .default(50)
+    .describe('The page size, from 1 to 200; 50 by default'),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 

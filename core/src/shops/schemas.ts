@@ -23,14 +23,17 @@ export const shopAmountSchema = z
       .int('shop_amount_invalid')
       .min(MIN_SHOP_AMOUNT_YEN, 'shop_amount_invalid')
       .max(MAX_SHOP_AMOUNT_YEN, 'shop_amount_invalid')
+  )
+  .describe(
+    'Whole yen from 1 to 500000, as a number or as text such as ¥1,250'
   );
 
-/** A receipt number as a cashier types it: any case and width, with or without its hyphens. */
 export const receiptNoSchema = z
   .string()
   .transform((input) => removeSeparators(input).toUpperCase())
   .pipe(z.string().regex(/^\d{6}[0-9A-Z]{10}$/, 'Expected YYMMDD-XXXXX-XXXXX'))
-  .transform((code) => code.replace(/^(.{6})(.{5})/, '$1-$2-'));
+  .transform((code) => code.replace(/^(.{6})(.{5})/, '$1-$2-'))
+  .describe('A receipt number in any letter case, with or without its hyphens');
 
 export const shopInputSchema = z.object({
   name: createTextSchema(100),

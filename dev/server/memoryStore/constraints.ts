@@ -10,7 +10,8 @@ function createUniqueIndex<Row>(
 ): ConflictTest<Row> {
   return (first, second) =>
     columns.every(
-      (column) => first[column] !== null && first[column] === second[column]
+      (column) =>
+        (first[column] ?? null) !== null && first[column] === second[column]
     ) &&
     isIndexed(first) &&
     isIndexed(second);
@@ -37,6 +38,7 @@ export const CONSTRAINTS: {
   machineEvents: [createUniqueIndex(['lotId', 'eventId'])],
   machineTransactions: [createUniqueIndex(['lotId', 'transactionId'])],
   memberScans: [createUniqueIndex(['lotId', 'transactionId'])],
+  gazetteerKeys: [createUniqueIndex(['entryId', 'searchKey'])],
   tickets: [createUniqueIndex(['ticketCode'])],
   pointsEntries: [createUniqueIndex(['paymentId', 'reason'])],
   tokenSeries: [

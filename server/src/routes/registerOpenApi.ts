@@ -10,7 +10,12 @@ export async function registerOpenApi(
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Komadome API', version: '1' },
+      info: {
+        title: 'Komadome API',
+        version: '1',
+        description:
+          "An operation's tag lists the roles that may call it. Amounts are whole yen, and dates are in Asia/Tokyo.",
+      },
       servers: [{ url: publicUrl }],
       components: {
         securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },

@@ -6,7 +6,7 @@ export const PAGE_STYLES = `
   header { display: flex; align-items: center; justify-content: space-between; min-height: 44px; }
   h1 { margin: 8px 0 12px; font-size: 24px; line-height: 1.35; word-break: auto-phrase; }
   h2 { margin: 0; font-size: 16px; }
-  p, ul { color: #aaa; }
+  p, ul { color: #aaa; text-wrap: pretty; word-break: auto-phrase; }
   strong { color: #fff; white-space: nowrap; }
   section { margin-top: 12px; padding: 16px; border-radius: 12px; background: #1a1a1a; }
   ul { margin: 4px 0 0; padding-left: 20px; font-size: 14px; }

@@ -1,0 +1,63 @@
+import { describe, expect, test } from 'vitest';
+import { createMemoryStore } from '../../../dev/server/memoryStore/createMemoryStore';
+import { MIGRATIONS } from '../../src/database/migrations';
+import {
+  listPendingMigrations,
+  migrateDatabase,
+} from '../../src/database/postgres/migrateDatabase';
+import { TABLE_NAMES } from '../../src/database/tables';
+import { setUpEmptyDatabase } from '../support/setUpEmptyDatabase';
+
+const toCamelCase = (name) =>
+  name.replace(/_(\w)/g, (_match, letter) => letter.toUpperCase());
+
+describe('an empty database', () => {
+  const database = setUpEmptyDatabase();
+
+  test('gets each migration once, from concurrent and repeated runs', async () => {
+    const { pool } = database;
+    expect(await listPendingMigrations(pool)).toEqual(Object.keys(MIGRATIONS));
+
+    const results = await Promise.all([
+      migrateDatabase(pool),
+      migrateDatabase(pool),
+    ]);
+
+    expect(results.flat()).toEqual(Object.keys(MIGRATIONS));
+    expect(await migrateDatabase(pool)).toEqual([]);
+    expect(await listPendingMigrations(pool)).toEqual([]);
+  });
+});
+
+describe('the in-memory store', () => {
+  const database = setUpEmptyDatabase();
+
+  test('enforces every unconditional unique index of the migrations', async () => {
+    await migrateDatabase(database.pool);
+    const { rows: indexes } = await database.pool.query(
+      `select indrelid::regclass::text as table_name, array_agg(attname::text) as column_names
+       from pg_index join pg_attribute on attrelid = indrelid and attnum = any (indkey)
+       where indisunique and indpred is null group by indexrelid, indrelid`
+    );
+    const missingIndexes = [];
+
+    for (const tableName of TABLE_NAMES) {
+      const tableIndexes = indexes.filter(
+        (index) => toCamelCase(index.table_name) === tableName
+      );
+      expect(tableIndexes).not.toEqual([]);
+      for (const index of tableIndexes) {
+        const table = createMemoryStore()[tableName];
+        const row = Object.fromEntries(
+          index.column_names.map((name) => [toCamelCase(name), 'key'])
+        );
+        await table.insert(row);
+        if (await table.insertIfAbsent(row)) {
+          missingIndexes.push(index);
+        }
+      }
+    }
+
+    expect(missingIndexes).toEqual([]);
+  });
+});

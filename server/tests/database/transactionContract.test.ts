@@ -1,0 +1,100 @@
+import { expect, test, vi } from 'vitest';
+import { buildUserRow, describeStores } from '../support/describeStores';
+
+describeStores((fixture) => {
+  test('commits, then runs afterCommit and returns the result', async () => {
+    const onCommit = vi.fn();
+
+    const rowCount = await fixture.store.runTransaction(async (transaction) => {
+      transaction.afterCommit(onCommit);
+      await transaction.users.insert(buildUserRow());
+      expect(onCommit).not.toHaveBeenCalled();
+      return transaction.users.count({});
+    });
+
+    expect([rowCount, await fixture.store.users.count({})]).toEqual([1, 1]);
+    expect(onCommit).toHaveBeenCalledOnce();
+  });
+
+  test('rolls back only its own writes, which nobody else has seen', async () => {
+    const { store } = fixture;
+    const onCommit = vi.fn();
+    const outsideRow = buildUserRow();
+    let outsideCount;
+
+    const result = store.runTransaction(async (transaction) => {
+      transaction.afterCommit(onCommit);
+      await transaction.users.insert(buildUserRow());
+      outsideCount = store.users
+        .insert(outsideRow)
+        .then(() => store.users.count({}));
+      await transaction.users.insert(buildUserRow());
+      throw new Error('Operation failed');
+    });
+
+    await expect(result).rejects.toThrow('Operation failed');
+    expect(await outsideCount).toBe(1);
+    expect(await store.users.findMany({})).toEqual([outsideRow]);
+    expect(onCommit).not.toHaveBeenCalled();
+  });
+
+  test('a row lock serialises concurrent increments', async () => {
+    const { store } = fixture;
+    await store.smsCounters.insert({
+      date: '2027-02-01',
+      subject: 'a',
+      messageCount: 0,
+    });
+
+    await Promise.all(
+      Array.from({ length: 25 }, () =>
+        store.runTransaction(async ({ smsCounters }) => {
+          const { messageCount } = await smsCounters.findOne(
+            {},
+            { lock: 'wait' }
+          );
+          await smsCounters.update({}, { messageCount: messageCount + 1 });
+        })
+      )
+    );
+
+    expect(await store.smsCounters.sum('messageCount', {})).toBe(25);
+  });
+
+  test('skipLocked gives each row to one transaction', async () => {
+    const { store } = fixture;
+    await store.users.upsert(
+      ['id'],
+      ['a', 'b', 'c'].map((phone) => buildUserRow({ phone }))
+    );
+
+    const claims = await Promise.all(
+      Array.from({ length: 6 }, () =>
+        store.runTransaction(async ({ users }) => {
+          const rows = await users.findMany(
+            { tier: 'light' },
+            { limit: 1, lock: 'skipLocked' }
+          );
+          const phones = rows.map(({ phone }) => phone);
+          await users.update({ phone: { in: phones } }, { tier: 'full' });
+          return phones;
+        })
+      )
+    );
+
+    expect(claims.flat().toSorted()).toEqual(['a', 'b', 'c']);
+  });
+
+  if (fixture.storage === 'postgres') {
+    test('rejects when an ignored conflict has aborted the transaction', async () => {
+      const row = buildUserRow();
+
+      const result = fixture.store.runTransaction(async ({ users }) => {
+        await users.insert(row);
+        await users.insert(row).catch(() => null);
+      });
+
+      await expect(result).rejects.toThrow('rolled back');
+    });
+  }
+});
