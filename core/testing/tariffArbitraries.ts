@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MINUTE_MS } from '../../time';
+import { MINUTE_MS } from '../src/time';
 
 /** The two weeks from here hold weekdays, weekends and the holidays of Golden Week. */
 const FIRST_ENTRY_MS = Date.parse('2025-04-24T00:00:00+09:00');
