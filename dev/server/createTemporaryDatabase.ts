@@ -26,6 +26,14 @@ async function executeOnServer(statement: string): Promise<void> {
   }
 }
 
+/** WITH (FORCE) fails for a role that may not terminate an autovacuum worker; a plain DROP stops that worker itself. */
+async function dropDatabase(name: string): Promise<void> {
+  await executeOnServer(
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`
+  );
+  await executeOnServer(`drop database ${name}`);
+}
+
 /** Creates an empty database on the server of DATABASE_URL. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `komadome_test_${randomBytes(6).toString('hex')}`;
@@ -34,6 +42,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   url.pathname = name;
   return {
     databaseUrl: url.href,
-    drop: () => executeOnServer(`drop database ${name} with (force)`),
+    drop: () => dropDatabase(name),
   };
 }

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatMobileNumber, ROUTES } from '@komadome/core';
+import { useMutation } from '@tanstack/react-query';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorBanner, FormField, Screen } from '../../common';
+import { formatPhoneInput } from '../utils/inputFormats';
+import { StepIntroduction } from './StepIntroduction';
+
+interface Props {
+  title: string;
+  heading: string;
+  initialPhone: string;
+  children?: ReactNode;
+  onSubmit(phone: string): Promise<void>;
+}
+
+export function PhoneStep({
+  title,
+  heading,
+  initialPhone,
+  children,
+  onSubmit,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(ROUTES.sendSmsCode.body),
+    defaultValues: { phone: formatMobileNumber(initialPhone) },
+  });
+  const sending = useMutation({ mutationFn: onSubmit });
+  const submitPhone = handleSubmit(({ phone }) => sending.mutate(phone));
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <Button
+          label={t('auth.phone.send')}
+          needsConnection
+          isLoading={sending.isPending}
+          onPress={submitPhone}
+        />
+      }
+    >
+      <StepIntroduction
+        icon={Smartphone}
+        heading={heading}
+        explanation={t('auth.phone.explanation')}
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('auth.phone.label')}
+        hint={t('auth.phone.hint')}
+        placeholder="0X0-XXXX-XXXX"
+        inputMode="tel"
+        autoComplete="tel"
+        autoFocus
+        formatInput={formatPhoneInput}
+        onSubmitEditing={() => submitPhone()}
+      />
+      <ErrorBanner error={sending.error} />
+      {children}
+    </Screen>
+  );
+}

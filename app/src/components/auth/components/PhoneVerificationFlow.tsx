@@ -1,0 +1,65 @@
+import type { PhoneVerification } from '@komadome/core';
+import { useState, type ReactNode } from 'react';
+import { useServices } from '../../../providers/ServicesContext';
+import { hasErrorCode } from '../../../services/RequestError';
+import { CodeStep, type SentCode } from './CodeStep';
+import { PhoneStep } from './PhoneStep';
+
+interface Props {
+  title: string;
+  heading: string;
+  /** Shown below the phone number field. */
+  children?: ReactNode;
+  /** Submits the code. A rejection is shown beside the code field. */
+  onVerify(verification: PhoneVerification): Promise<void>;
+}
+
+/** A whole screen that asks for a mobile number, sends an SMS code and asks for the code. */
+export function PhoneVerificationFlow({
+  title,
+  heading,
+  children,
+  onVerify,
+}: Props): ReactNode {
+  const { apiClient } = useServices();
+  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const [isEditingPhone, setIsEditingPhone] = useState(true);
+
+  async function sendCode(phone: string): Promise<void> {
+    try {
+      setSentCode({
+        phone,
+        ...(await apiClient.request('sendSmsCode', { body: { phone } })),
+      });
+    } catch (error) {
+      // The code that was just sent to the same number is still valid.
+      if (
+        phone !== sentCode?.phone ||
+        !hasErrorCode(error, 'sms_resend_too_early')
+      ) {
+        throw error;
+      }
+    }
+    setIsEditingPhone(false);
+  }
+
+  return isEditingPhone || !sentCode ? (
+    <PhoneStep
+      title={title}
+      heading={heading}
+      initialPhone={sentCode?.phone ?? ''}
+      onSubmit={sendCode}
+    >
+      {children}
+    </PhoneStep>
+  ) : (
+    <CodeStep
+      key={sentCode.expiresAt}
+      title={title}
+      sentCode={sentCode}
+      onVerify={onVerify}
+      onResend={sendCode}
+      onChangePhone={() => setIsEditingPhone(true)}
+    />
+  );
+}

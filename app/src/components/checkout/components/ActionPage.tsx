@@ -1,0 +1,102 @@
+import type { MethodKind } from '@komadome/core';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useClientConfig } from '../../../hooks/useClientConfig';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useServices } from '../../../providers/ServicesContext';
+import { colors } from '../../../theme';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  StackHeader,
+} from '../../common';
+import { classifyActionUrl } from '../utils/classifyActionUrl';
+
+interface Props {
+  url: string;
+  methodKind: MethodKind;
+  /** The page ended or the user closed it. Neither tells the outcome, so the caller asks the server. */
+  onClose(): void;
+}
+
+/** Shows a 3-D Secure or wallet page over the whole screen while it is mounted. */
+export function ActionPage({ url, methodKind, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { linkHandler, views } = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const returnUrl = useClientConfig()?.paymentReturnUrl;
+  const [failure, setFailure] = useState<'load' | 'appMissing' | null>(null);
+  const title =
+    methodKind === 'card'
+      ? t('checkout.action.cardTitle')
+      : formatter.formatMethod({ kind: methodKind, brand: null, last4: null });
+
+  function shouldLoadUrl(targetUrl: string): boolean {
+    const navigation = classifyActionUrl(targetUrl, returnUrl);
+    if (navigation.kind === 'return') {
+      onClose();
+    } else if (navigation.kind === 'app') {
+      linkHandler.openUrl(navigation.url).catch(() => setFailure('appMissing'));
+    }
+    return navigation.kind === 'page';
+  }
+
+  const onLink = useEffectEvent(
+    (link: string) =>
+      classifyActionUrl(link, returnUrl).kind === 'return' && onClose()
+  );
+  useEffect(() => linkHandler.subscribe((link) => onLink(link)), [linkHandler]);
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.page, { paddingBottom: bottom }]}>
+        <StackHeader
+          title={title}
+          leading={
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          }
+        />
+        {failure === 'appMissing' && (
+          <Banner tone="error" message={t('checkout.action.appMissing')} />
+        )}
+        {failure === 'load' ? (
+          <EmptyState
+            icon={WifiOff}
+            tone="warning"
+            title={t('checkout.action.loadFailed')}
+            message={t('common.connectionHint')}
+          >
+            <Button
+              label={t('common.retry')}
+              variant="secondary"
+              onPress={() => setFailure(null)}
+            />
+          </EmptyState>
+        ) : (
+          <views.WebPageView
+            source={{ uri: url }}
+            label={title}
+            shouldLoadUrl={shouldLoadUrl}
+            onLoadError={() => setFailure('load')}
+          />
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.background },
+});

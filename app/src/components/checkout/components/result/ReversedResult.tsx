@@ -1,0 +1,50 @@
+import { formatYen, type Payment, type ReversalReason } from '@komadome/core';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Screen } from '../../../common';
+import { PaymentDetails } from './PaymentDetails';
+import { ResultHeadline } from './ResultHeadline';
+import { RetryActions, type RetryActionsProps } from './RetryActions';
+
+interface Props extends RetryActionsProps {
+  payment: Payment;
+  reason: ReversalReason;
+}
+
+export function ReversedResult({
+  payment,
+  reason,
+  onRetry,
+  onDone,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const refundState = (payment.netYen > 0 && payment.refundStatus) || 'none';
+  return (
+    <Screen
+      footer={
+        reason === 'machine' ? (
+          <RetryActions onRetry={onRetry} onDone={onDone} />
+        ) : (
+          <Button label={t('common.done')} onPress={onDone} />
+        )
+      }
+    >
+      <ResultHeadline
+        icon={Undo2}
+        tone="warning"
+        title={t('checkout.result.reversed')}
+        amountYen={payment.netYen}
+        isVoid
+      />
+      <Banner
+        tone="warning"
+        title={t(`checkout.refund.${refundState}`, {
+          amount: formatYen(payment.netYen),
+        })}
+        message={t(`checkout.reversalReasons.${reason}`)}
+      />
+      <PaymentDetails payment={payment} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { isPaymentUnfinished, type Payment } from '@komadome/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import {
+  POLL_INTERVAL_MS,
+  useApiQuery,
+  useInvalidateRoutes,
+} from '../../../hooks/useApiQuery';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { usePaymentTracker } from '../components/PaymentTrackerProvider';
+import { PAYMENT_DEPENDENT_ROUTES } from '../utils/paymentRoutes';
+
+/** Polls while the screen is active, also after success, because a machine or shop can still reverse the payment. */
+export function usePaymentStatus(paymentId: string): UseQueryResult<Payment> {
+  const tracker = usePaymentTracker();
+  const invalidateRoutes = useInvalidateRoutes();
+  const isActive = useIsScreenActive();
+  const query = useApiQuery(
+    'getPayment',
+    { params: { id: paymentId } },
+    { enabled: isActive, refetchInterval: POLL_INTERVAL_MS }
+  );
+  const payment = query.data;
+  const hasOutcome =
+    payment !== undefined &&
+    (!isPaymentUnfinished(payment) || payment.reversedAt !== null);
+
+  useEffect(() => {
+    if (hasOutcome) {
+      invalidateRoutes(...PAYMENT_DEPENDENT_ROUTES);
+    }
+  }, [invalidateRoutes, hasOutcome, payment?.reversedAt]);
+
+  useEffect(() => {
+    if (hasOutcome && isActive) {
+      tracker.deleteReference(paymentId);
+    }
+  }, [tracker, paymentId, hasOutcome, isActive]);
+
+  useEffect(
+    () => () => tracker.releaseReference(paymentId),
+    [tracker, paymentId]
+  );
+  return query;
+}

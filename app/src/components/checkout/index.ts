@@ -1,0 +1,38 @@
+import type { Feature } from '../../types/Feature';
+import { PaymentRecovery } from './components/PaymentRecovery';
+import { PaymentResultScreen } from './PaymentResultScreen';
+
+export { ActionPage } from './components/ActionPage';
+export { FeeLineItems } from './components/FeeLineItems';
+export { MethodBadge } from './components/MethodBadge';
+export { MethodPicker } from './components/MethodPicker';
+export { MethodRow } from './components/MethodRow';
+export {
+  PaymentTrackerProvider,
+  usePaymentTracker,
+} from './components/PaymentTrackerProvider';
+export { ExitDeadlineBanner } from './components/result/ExitDeadlineBanner';
+export { TicketChecklist } from './components/TicketChecklist';
+export { TicketPicker } from './components/TicketPicker';
+export {
+  useMethodSelection,
+  usePaymentMethods,
+  type MethodSelection,
+} from './hooks/useMethodSelection';
+export { usePaymentSubmission } from './hooks/usePaymentSubmission';
+export {
+  useTicketSelection,
+  type TicketSelection,
+} from './hooks/useTicketSelection';
+export type { PaymentTracker } from './utils/PaymentTracker';
+
+export const checkoutFeature: Feature = {
+  screens: [
+    {
+      name: 'PaymentResult',
+      component: PaymentResultScreen,
+      requiredTier: 'light',
+    },
+  ],
+  BackgroundTask: PaymentRecovery,
+};

@@ -1,0 +1,56 @@
+import type { Payment, RouteName } from '@komadome/core';
+import { StackActions, type StackActionType } from '@react-navigation/native';
+import type { RootStackParamList, ScreenName } from '../../../types/navigation';
+
+/** The queries that a payment can change. */
+export const PAYMENT_DEPENDENT_ROUTES: RouteName[] = [
+  'listSessions',
+  'listTickets',
+  'listPoints',
+  'listMonthlyPoints',
+  'listReceipts',
+  'getReceipt',
+  'listReservations',
+  'listFreeSlots',
+  'listPaymentMethods',
+];
+
+/** Result replaces these screens, so that going back can never pay again. */
+export const PAYING_SCREENS: string[] = [
+  'MachinePayment',
+  'PayParking',
+  'ShopPayment',
+  'NewReservation',
+] satisfies ScreenName[];
+
+function replaceWith<Name extends ScreenName>(
+  name: Name,
+  params: RootStackParamList[Name]
+): StackActionType {
+  return StackActions.replace(name, params);
+}
+
+/** Returns the action that reopens the screen on which a failed payment started. */
+export function buildRetryAction(
+  { channel, context, lotId, shopId, grossYen, purchase, retryQuote }: Payment,
+  ticketIds?: string[]
+): StackActionType {
+  if (channel === 'machine') {
+    return replaceWith('MachinePayment', { ticketIds });
+  }
+  if (shopId) {
+    return replaceWith('ShopPayment', { shopId, typedAmountYen: grossYen });
+  }
+  return context === 'reservation'
+    ? replaceWith('NewReservation', {
+        lotId: lotId ?? undefined,
+        startAt: purchase.startAt ?? undefined,
+        endAt: purchase.endAt ?? undefined,
+      })
+    : replaceWith('PayParking', {
+        lotId: String(lotId),
+        stallNo: String(purchase.stallNo),
+        quote: retryQuote ?? undefined,
+        ticketIds,
+      });
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from './AppText';
+import { ErrorBanner } from './Banner';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+
+interface Props {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm(): void;
+  onCancel(): void;
+  isDestructive?: boolean;
+  needsConnection?: boolean;
+  isLoading?: boolean;
+  error?: unknown;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+  isDestructive,
+  needsConnection,
+  isLoading,
+  error,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={title}
+      onClose={onCancel}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            needsConnection={needsConnection}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={onCancel}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">{message}</AppText>
+      {children}
+    </Dialog>
+  );
+}

@@ -1,0 +1,54 @@
+import { isPositionInaccurate } from '@komadome/core';
+import {
+  useDevicePosition,
+  type DevicePosition,
+} from '../../../hooks/useDevicePosition';
+import { useAuth } from '../../../providers/AuthProvider';
+import {
+  useMethodSelection,
+  useTicketSelection,
+  type MethodSelection,
+  type TicketSelection,
+} from '../../checkout';
+import { useRotatingQrToken, type RotatingQrToken } from './useRotatingQrToken';
+
+export interface MachinePayment extends RotatingQrToken {
+  methods: MethodSelection;
+  tickets: TicketSelection;
+  /** null for a full member, who needs no position. */
+  devicePosition: DevicePosition | null;
+  isLocationInaccurate: boolean;
+  /** There is neither a usable method nor a selected ticket. */
+  needsMethod: boolean;
+}
+
+export function useMachinePayment(initialTicketIds?: string[]): MachinePayment {
+  const isLightUser = useAuth().user?.tier === 'light';
+  const methods = useMethodSelection('parking', null);
+  const tickets = useTicketSelection(initialTicketIds);
+  const watchedPosition = useDevicePosition(isLightUser);
+  const position = isLightUser ? watchedPosition.position : null;
+  const ticketIds = tickets.selectedTickets.map(({ id }) => id);
+
+  const canPay = methods.method !== null || ticketIds.length > 0;
+  const rotation = useRotatingQrToken(
+    canPay && (position || !isLightUser)
+      ? { methodId: methods.method?.id, ticketIds }
+      : null,
+    position
+  );
+  const areMethodsLoaded = methods.query.data !== undefined;
+
+  return {
+    ...rotation,
+    ...(!areMethodsLoaded && {
+      error: methods.query.error,
+      restartSeries: methods.query.refetch,
+    }),
+    methods,
+    tickets,
+    devicePosition: isLightUser ? watchedPosition : null,
+    isLocationInaccurate: position !== null && isPositionInaccurate(position),
+    needsMethod: areMethodsLoaded && !canPay,
+  };
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '../../types/Feature';
+
+export const remindersFeature: Feature = { screens: [] };

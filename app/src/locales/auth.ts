@@ -1,0 +1,151 @@
+import { defineMessages } from './defineMessages';
+
+export const auth = defineMessages({
+  en: {
+    tagline: 'Find a space, pay from your phone and earn points.',
+    fullSignUp: 'Full member sign-up',
+    fullSignUpCaption: 'Points, shop pay, tickets and reservations',
+    lightSignUp: 'Light sign-up',
+    lightSignUpCaption: 'Just pay for parking where you are',
+    signIn: 'Sign in',
+    browseMap: 'Browse map',
+    signOutNotices: {
+      tokenRejected: 'You were signed out. Please sign in again.',
+      accountDeleted: 'Your account has been deleted.',
+    },
+    phone: {
+      title: 'Verify your phone',
+      heading: 'Enter your mobile number',
+      explanation: "We'll send you a 6-digit code by SMS.",
+      label: 'Mobile number',
+      hint: 'A Japanese mobile number that can receive SMS.',
+      send: 'Send code',
+    },
+    code: {
+      heading: 'Enter the code',
+      sentTo: 'We sent it to {{phone}}.',
+      label: '6-digit code',
+      validFor: 'Valid for {{time}}',
+      verify: 'Verify',
+      resend: 'Resend',
+      resendIn: 'Resend in {{seconds}} s',
+      changeNumber: 'Change number',
+    },
+    revokedMethods: {
+      title: 'Add your payment methods again',
+      message:
+        'This device is new and your number was last verified over 60 days ago. Numbers can change hands, so we switched off the saved cards and wallets to protect them.',
+      confirm: 'Continue',
+    },
+    profile: {
+      title: 'Profile setup',
+      membership: 'Membership',
+      light: 'Light',
+      full: 'Full member',
+      nickname: 'Nickname',
+      nicknameHint: 'Only you see this.',
+      fullExplanation:
+        'Membership is free, and adds points, shop pay, tickets and reservations.',
+      lightExplanation:
+        'Pay for parking within 300 m of a lot. You can upgrade at any time.',
+      name: 'Name',
+      nameHint: 'Shown on your member card.',
+      birthDate: 'Birth date',
+      birthDateHint: 'Year, month and day, like 1990/04/01.',
+      email: 'Email',
+      finish: 'Get started',
+      becomeMember: 'Become a full member',
+    },
+    upgrade: {
+      heading: 'This is for full members',
+      title: 'Upgrade to full member',
+      message: "It's free, and your payment methods and receipts stay.",
+    },
+    signInPrompt: {
+      title: 'Sign in to continue',
+      message:
+        'All it takes is your mobile number. You will come straight back here.',
+      action: 'Sign in or sign up',
+    },
+    advantages: {
+      points: '1 point for every ¥100',
+      card: 'Member card and benefits',
+      tickets: 'Parking service tickets',
+      shops: 'Pay at shops in town',
+      reservations: 'Reserve a space',
+    },
+  },
+  ja: {
+    tagline: '駐車場を探して、スマホで精算。\nポイントもたまります。',
+    fullSignUp: '本会員登録',
+    fullSignUpCaption: 'ポイント・お店で支払い・サービス券・予約',
+    lightSignUp: 'かんたん登録',
+    lightSignUpCaption: '今いる駐車場の精算だけ使う',
+    signIn: 'ログイン',
+    browseMap: 'マップを見る',
+    signOutNotices: {
+      tokenRejected: 'ログアウトされました。もう一度ログインしてください。',
+      accountDeleted: '退会手続きが完了しました。',
+    },
+    phone: {
+      title: '電話番号の確認',
+      heading: '携帯電話番号を入力',
+      explanation: 'SMSで6桁の認証コードをお送りします。',
+      label: '携帯電話番号',
+      hint: 'SMSを受信できる国内の携帯電話番号',
+      send: '認証コードを送信',
+    },
+    code: {
+      heading: '認証コードを入力',
+      sentTo: '{{phone}} に送信しました。',
+      label: '認証コード（6桁）',
+      validFor: '有効期限まで {{time}}',
+      verify: '認証する',
+      resend: '再送信',
+      resendIn: '{{seconds}}秒後に再送信できます',
+      changeNumber: '番号を変更',
+    },
+    revokedMethods: {
+      title: 'お支払い方法を再登録してください',
+      message:
+        '前回の電話番号確認から60日以上たち、新しい端末からログインされました。電話番号は別の方に再割り当てされることがあるため、登録済みのカードとコード決済を停止しました。',
+      confirm: '続ける',
+    },
+    profile: {
+      title: 'プロフィール設定',
+      membership: '会員種別',
+      light: 'かんたん登録',
+      full: '本会員',
+      nickname: 'ニックネーム',
+      nicknameHint: 'ほかの人には表示されません。',
+      fullExplanation:
+        '登録無料で、ポイント・お店で支払い・サービス券・予約が使えます。',
+      lightExplanation:
+        '駐車場から300m以内で精算できます。本会員にはいつでも変更できます。',
+      name: 'お名前',
+      nameHint: '会員証に表示されます。',
+      birthDate: '生年月日',
+      birthDateHint: '西暦で入力してください（例：1990/04/01）。',
+      email: 'メールアドレス',
+      finish: 'はじめる',
+      becomeMember: '本会員になる',
+    },
+    upgrade: {
+      heading: '本会員限定の機能です',
+      title: '本会員にアップグレード',
+      message: '登録は無料です。お支払い方法と領収書はそのまま引き継がれます。',
+    },
+    signInPrompt: {
+      title: 'ログインが必要です',
+      message: '携帯電話番号だけで登録できます。完了後、この画面に戻ります。',
+      action: 'ログイン・新規登録',
+    },
+    advantages: {
+      points: '100円ごとに1ポイント',
+      card: '会員証と会員優待',
+      tickets: '駐車サービス券',
+      shops: '街のお店で支払い',
+      reservations: '駐車場の予約',
+    },
+  },
+});

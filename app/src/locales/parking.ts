@@ -1,0 +1,3 @@
+import { defineMessages } from './defineMessages';
+
+export const parking = defineMessages({ en: {}, ja: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from './defineMessages';
+
+export const scanner = defineMessages({ en: {}, ja: {} });

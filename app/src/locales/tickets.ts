@@ -1,0 +1,3 @@
+import { defineMessages } from './defineMessages';
+
+export const tickets = defineMessages({ en: {}, ja: {} });

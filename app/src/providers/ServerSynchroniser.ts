@@ -1,0 +1,63 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useApiQuery, useInvalidateRoutes } from '../hooks/useApiQuery';
+import { useIsForeground } from '../hooks/useIsScreenActive';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useLiveEvent } from '../hooks/useLiveEvent';
+import { useAuth } from './AuthProvider';
+import { useServices } from './ServicesContext';
+
+/** Connects the query cache, the socket and the server clock to the app's lifecycle and connectivity. */
+export function ServerSynchroniser(): null {
+  const { apiClient, serverClock, liveUpdates, connectivityMonitor } =
+    useServices();
+  const { user, updateUser } = useAuth();
+  const invalidateRoutes = useInvalidateRoutes();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      serverClock.addSuspendedTime();
+      focusManager.setFocused(appState === 'active');
+    });
+    return () => subscription.remove();
+  }, [serverClock]);
+
+  useEffect(
+    () =>
+      connectivityMonitor.subscribe((isConnected) =>
+        onlineManager.setOnline(isConnected)
+      ),
+    [connectivityMonitor]
+  );
+  useEffect(
+    () => apiClient.responses.subscribe(() => onlineManager.setOnline(true)),
+    [apiClient]
+  );
+
+  useEffect(
+    () =>
+      isForeground && isOnline
+        ? liveUpdates.connect(apiClient.bearerToken)
+        : undefined,
+    [liveUpdates, apiClient, isForeground, isOnline, user?.id]
+  );
+
+  const { data: currentUser } = useApiQuery(
+    'getMe',
+    {},
+    { enabled: user !== null }
+  );
+  useEffect(
+    () => currentUser && updateUser(currentUser),
+    [currentUser, updateUser]
+  );
+
+  const refreshPoints = (): void =>
+    invalidateRoutes('listPoints', 'listMonthlyPoints');
+  useLiveEvent('points:update', refreshPoints);
+  useLiveEvent('connect', refreshPoints);
+  return null;
+}

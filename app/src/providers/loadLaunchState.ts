@@ -1,0 +1,41 @@
+import type { Language, User } from '@komadome/core';
+import uuid from 'react-native-uuid';
+import type { AppServices } from '../services/AppServices';
+import { CACHE_KEYS, readCachedJson } from '../services/OfflineCache';
+
+export interface LaunchState {
+  installationId: string;
+  user: User | null;
+  /** null follows the device. */
+  preferredLanguage: Language | null;
+}
+
+async function loadInstallationId({
+  offlineCache,
+  authTokenStore,
+}: AppServices): Promise<string> {
+  const storedId = await offlineCache.getItem(CACHE_KEYS.installationId);
+  if (storedId) {
+    return storedId;
+  }
+  // This is the first run, and the iOS keychain survives an uninstall.
+  await authTokenStore.deleteToken();
+  const installationId = uuid.v4();
+  await offlineCache.setItem(CACHE_KEYS.installationId, installationId);
+  return installationId;
+}
+
+/** Reads only local storage, so the app opens without a connection. Sets the API client's bearer token. */
+export async function loadLaunchState(
+  services: AppServices
+): Promise<LaunchState> {
+  const { offlineCache, authTokenStore, apiClient } = services;
+  const installationId = await loadInstallationId(services);
+  const [token, user, preferredLanguage] = await Promise.all([
+    authTokenStore.readToken(),
+    readCachedJson<User>(offlineCache, CACHE_KEYS.user),
+    readCachedJson<Language>(offlineCache, CACHE_KEYS.language),
+  ]);
+  apiClient.bearerToken = user && token;
+  return { installationId, user: token ? user : null, preferredLanguage };
+}

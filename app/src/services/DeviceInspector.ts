@@ -1,0 +1,7 @@
+import type { DeviceDetails } from '@komadome/core';
+
+export interface DeviceInspector {
+  getDeviceDetails(): Required<Omit<DeviceDetails, 'installationId'>>;
+  /** Returns a BCP 47 tag such as ja-JP. */
+  getLanguageTag(): string;
+}

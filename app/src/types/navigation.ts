@@ -1,0 +1,69 @@
+import type { PaymentContext, Quote, UserTier } from '@komadome/core';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Map: undefined;
+  Card: undefined;
+  Receipts: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  /** tier is the membership that the user asked for; it is absent for "Sign in". */
+  PhoneVerify: { tier?: UserTier };
+  /** Also the upgrade form: a light user opens it with tier 'full'. */
+  ProfileSetup: { tier: UserTier } | undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  PaymentMethods: undefined;
+  /** With a context, a brand that cannot pay in it is refused before registration. */
+  AddCard: { context: PaymentContext } | undefined;
+  LinkWallet: undefined;
+  MachinePayment: { ticketIds?: string[] } | undefined;
+  /** ticketIds are selected again on Retry. */
+  PaymentResult: { paymentId: string; ticketIds?: string[] };
+  PointsHistory: undefined;
+  Benefits: undefined;
+  LotDetail: { lotId: string };
+  StallEntry: { lotId: string };
+  PayParking: {
+    lotId: string;
+    stallNo: string;
+    quote?: Quote;
+    ticketIds?: string[];
+  };
+  ScanCode: undefined;
+  /** presetAmountYen comes from the shop's code and is fixed; typedAmountYen refills the field on Retry. */
+  ShopPayment: {
+    shopId: string;
+    presetAmountYen?: number;
+    typedAmountYen?: number;
+  };
+  Tickets: undefined;
+  AddTicket: { ticketCode?: string } | undefined;
+  Reservations: undefined;
+  NewReservation:
+    { lotId?: string; startAt?: string; endAt?: string } | undefined;
+  ReceiptDetail: { paymentId: string };
+  EditProfile: undefined;
+  ChangePhone: undefined;
+  Reminders: undefined;
+  Permissions: undefined;
+  Privacy: undefined;
+  Licences: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenName = keyof RootStackParamList;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,15 @@
+export class Emitter<Value = void> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  /** Returns the unsubscribe function. */
+  readonly subscribe = (listener: (value: Value) => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  };
+
+  emit(value: Value): void {
+    [...this.listeners].forEach((listener) => listener(value));
+  }
+}

@@ -1,0 +1,138 @@
+import { screen } from '@testing-library/react-native';
+import { buildPayment } from '../support/entities';
+import { advanceTime, applyChange, press } from '../support/renderApp';
+import { getDisplayedPayload, openQrScreen } from './openQrScreen';
+
+const PENDING_FIELDS = {
+  status: 'pending',
+  paidAt: null,
+  exitDeadline: null,
+  pointsEarned: 0,
+};
+
+function countPaidResults() {
+  return screen.queryAllByText('Paid', { includeHiddenElements: true }).length;
+}
+
+test('polls the series every 3 s although the socket is connected, and opens Result', async () => {
+  const { api, seriesServer } = await openQrScreen();
+  await advanceTime(9500);
+  expect(api.listRequests('getTokenSeries')).toHaveLength(3);
+
+  seriesServer.getLatestSeries().payment = buildPayment();
+  await advanceTime(3000);
+
+  expect(countPaidResults()).toBe(1);
+});
+
+test('payment:update opens Result at once, and further events and polls do not open it again', async () => {
+  const { liveUpdates, seriesServer } = await openQrScreen();
+  seriesServer.getLatestSeries().payment = buildPayment();
+  const emitUpdate = () =>
+    liveUpdates.emit('payment:update', {
+      id: 'payment-1',
+      status: 'succeeded',
+    });
+
+  await applyChange(() => [emitUpdate(), emitUpdate()]);
+  expect(countPaidResults()).toBe(1);
+
+  await press('Done');
+  await applyChange(emitUpdate);
+  await advanceTime(10_000);
+  expect(countPaidResults()).toBe(0);
+});
+
+test('a poll that hangs is not overlapped by another', async () => {
+  const { api } = await openQrScreen({
+    handlers: { getTokenSeries: () => new Promise(() => {}) },
+  });
+
+  await advanceTime(17_000);
+
+  expect(api.listRequests('getTokenSeries')).toHaveLength(1);
+});
+
+test('a scan at 59.9 s reaches Result although the code has changed', async () => {
+  const { seriesServer } = await openQrScreen();
+  await advanceTime(59_900);
+
+  seriesServer.getLatestSeries().payment = buildPayment();
+  await advanceTime(3200);
+
+  expect(countPaidResults()).toBe(1);
+});
+
+test('an app killed after the scan shows the result at its next launch, and only then', async () => {
+  const { seriesServer, relaunch } = await openQrScreen();
+  seriesServer.getLatestSeries().payment = buildPayment();
+
+  await relaunch();
+  expect(countPaidResults()).toBe(1);
+
+  await relaunch();
+  expect(countPaidResults()).toBe(0);
+});
+
+test('a scan that the user left offline is shown on reconnection', async () => {
+  const { device, seriesServer } = await openQrScreen();
+  await applyChange(() => device.update({ isOnline: false }));
+  seriesServer.getLatestSeries().payment = buildPayment();
+  await press('Back');
+  expect(countPaidResults()).toBe(0);
+
+  await applyChange(() => device.update({ isOnline: true }));
+
+  expect(countPaidResults()).toBe(1);
+});
+
+test('a slow payment shows lot and amount, can be left, and comes back with its outcome', async () => {
+  const { seriesServer } = await openQrScreen();
+  const series = seriesServer.getLatestSeries();
+  series.payment = buildPayment(PENDING_FIELDS);
+  await advanceTime(3500);
+  expect(screen.getByText('Code scanned')).toBeOnTheScreen();
+  expect(screen.getByText('Yaesu 2-chome · Stall 12')).toBeOnTheScreen();
+
+  await advanceTime(7000);
+  expect(
+    screen.getByText('This is taking longer than usual')
+  ).toBeOnTheScreen();
+  await press('Close and tell me later');
+  await advanceTime(7000);
+  expect(screen.queryByText('Code scanned')).toBeNull();
+
+  series.payment = buildPayment();
+  await advanceTime(3500);
+  expect(countPaidResults()).toBe(1);
+});
+
+test('Retry after a decline starts a new series', async () => {
+  const { seriesServer } = await openQrScreen();
+  seriesServer.getLatestSeries().payment = buildPayment({
+    ...PENDING_FIELDS,
+    status: 'failed',
+    failureCode: 'payment_declined',
+  });
+  await advanceTime(3500);
+
+  await press('Retry');
+
+  expect(getDisplayedPayload()).toBe('series2:1');
+});
+
+test('the exit deadline counts down and then warns of further fees', async () => {
+  const { seriesServer } = await openQrScreen();
+  seriesServer.getLatestSeries().payment = buildPayment({
+    exitDeadline: '2027-02-01T05:21:30.000Z',
+  });
+  await advanceTime(4000);
+  expect(screen.getByText('Leave by 14:21')).toBeOnTheScreen();
+  expect(screen.getByText('2 min left')).toBeOnTheScreen();
+
+  await advanceTime(56_000);
+  expect(screen.getByText('30 s left')).toBeOnTheScreen();
+
+  await advanceTime(30_000);
+  expect(screen.getByText(/time to leave has passed/)).toBeOnTheScreen();
+});

@@ -1,0 +1,19 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #1a1a1a;
+  color-scheme: dark;
+}
+#root {
+  display: flex;
+}
+* {
+  scrollbar-width: none;
+}
+/* React Native does not shrink a flex item by default. */
+svg {
+  flex-shrink: 0;
+}
