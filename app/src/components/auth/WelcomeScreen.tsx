@@ -21,7 +21,7 @@ export function WelcomeScreen({
         <AppText
           role="heading"
           variant="display"
-          maxFontSizeMultiplier={1.2}
+
           style={styles.name}
         >
           Komadome

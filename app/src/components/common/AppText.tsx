@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   colors,
@@ -7,6 +7,12 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../theme';
+
+/** The largest text scale. A fixed footer lowers it, so that it cannot cover the content. */
+export const MaxTextScaleContext = createContext(2);
+
+/** Titles are already large, so they grow less than body text, as the systems' own do. */
+const MAX_SCALED_FONT_SIZE = 32;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,9 +30,13 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
+  const maxScale = Math.min(
+    useContext(MaxTextScaleContext),
+    MAX_SCALED_FONT_SIZE / typography[variant].fontSize
+  );
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale}
       {...textProps}
       style={[
         variantStyles[variant],

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_CONTENT_WIDTH, spacing } from '../../theme';
+import { MaxTextScaleContext } from './AppText';
 import { IconButton } from './IconButton';
 import { StackHeader } from './StackHeader';
 import { TabHeader } from './TabHeader';
@@ -75,7 +76,7 @@ export function Screen({
         )}
         {footer ? (
           <View style={[styles.column, styles.spaced, styles.footer]}>
-            {footer}
+            <MaxTextScaleContext value={1.3}>{footer}</MaxTextScaleContext>
           </View>
         ) : null}
       </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
 export { AmountPanel } from './AmountPanel';
 export { AmountText } from './AmountText';
-export { AppText } from './AppText';
+export { AppText, MaxTextScaleContext } from './AppText';
 export { Badge } from './Badge';
 export { Banner, ErrorBanner } from './Banner';
 export { Button } from './Button';

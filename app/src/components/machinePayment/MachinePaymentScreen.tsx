@@ -45,7 +45,9 @@ export function MachinePaymentScreen({
     >
       {token ? (
         <>
-          <AppText isCentered>{t('machinePayment.instruction')}</AppText>
+          <AppText isCentered maxFontSizeMultiplier={1.3}>
+            {t('machinePayment.instruction')}
+          </AppText>
           <QrCodeImage
             payload={token.qrPayload}
             size={codeSize}
