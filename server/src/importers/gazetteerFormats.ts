@@ -101,6 +101,7 @@ const TOWN_FORMAT: GazetteerFormat = {
   readRecord(readCell) {
     const town = readCell('大字町丁目名', String).replace('（大字なし）', '');
     const section = readCell('小字・通称名', String);
+    const reading = readCell('大字町丁目名カナ', String);
     if (!(town || section) || !readCell('緯度', String)) {
       return null;
     }
@@ -108,8 +109,8 @@ const TOWN_FORMAT: GazetteerFormat = {
       entry: createTownEntry({
         code: `${readCell('市区町村コード', Number)}:${town}:${section}`,
         name: town + section,
-        // The file has no reading for a section (小字).
-        reading: section ? '' : readCell('大字町丁目名カナ', String),
+        // The file has no reading for a section (小字), and for some towns only the number of the 丁目.
+        reading: section || /^\d+$/.test(reading) ? '' : reading,
         prefecture: readCell('都道府県コード', parsePrefecture),
         municipality: readCell('市区町村名', parseRequiredText),
         municipalityEn: readCell(

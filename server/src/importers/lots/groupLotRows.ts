@@ -13,6 +13,8 @@ export interface LotDraft extends Pick<LotFileRow, 'rowNo' | 'lot' | 'cap'> {
   id: string;
   /** True when the file gives no id, so that id derives from the name and position. */
   isIdGenerated: boolean;
+  /** The fee rule fields for which the file has a column. */
+  ruleFields: string[];
   rules: RuleDraft[];
 }
 
@@ -91,6 +93,7 @@ export function groupLotRows(
         rowNo: row.rowNo,
         lot: {},
         cap: {},
+        ruleFields: Object.keys(row.rule),
         rules: [],
       };
       drafts.set(id, draft);

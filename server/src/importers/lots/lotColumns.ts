@@ -28,9 +28,12 @@ type ColumnDefinition = [CellParser<unknown>, ...LotColumn['headers']];
 
 const parseId: CellParser<string> = (text) => text.normalize('NFKC');
 
-/** A spreadsheet drops the leading zeros of a code, so they are no part of it. */
+/** A spreadsheet formats a code as a number, so leading zeros, separators and a trailing .0 are no part of it. */
 const parseCode: CellParser<string> = (text) =>
-  parseId(text).replace(/^0+(?=\d+$)/, '');
+  parseId(text)
+    .replace(/\.00?$/, '')
+    .replace(/[,. ](?=\d{3}\b)/g, '')
+    .replace(/^0+(?=\d+$)/, '');
 
 function allowNull<Value>(
   parseCell: CellParser<Value>,

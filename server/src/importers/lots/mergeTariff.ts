@@ -26,7 +26,7 @@ export function mergeFeeRules(
   storedRules: FeeRule[],
   issues: LotIssues
 ): Fields[] {
-  if (draft.rules.length === 0) {
+  if (draft.rules.length === 0 && !draft.ruleFields.includes('unitYen')) {
     return storedRules;
   }
   const unmatchedRules = new Set(storedRules);
@@ -51,7 +51,7 @@ export function mergeFeeRules(
   });
   for (const field of OPTIONAL_FIELDS) {
     if (
-      draft.rules.every(({ fields }) => !(field in fields)) &&
+      !draft.ruleFields.includes(field) &&
       [...unmatchedRules].some((rule) => normalizeDefault(rule[field]) !== null)
     ) {
       issues.addForField(

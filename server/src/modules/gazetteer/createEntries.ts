@@ -117,6 +117,7 @@ export function createTownEntry(
   });
 }
 
+/** A name's first word is often a brand, so the rest of it is a key too. */
 export function createLotEntry(lot: LotRow): GazetteerEntryRow {
   return {
     id: `lot:${lot.id}`,
@@ -129,6 +130,11 @@ export function createLotEntry(lot: LotRow): GazetteerEntryRow {
     lat: lot.lat,
     lng: lot.lng,
     lotId: lot.id,
-    searchKeys: toSearchKeys([lot.name, lot.nameKana, lot.nameEn]),
+    searchKeys: toSearchKeys([
+      lot.name,
+      lot.nameKana,
+      lot.nameEn,
+      /\s(.+)/.exec(lot.name)?.[1] ?? null,
+    ]),
   };
 }

@@ -7,23 +7,36 @@ import {
 import type { Tables } from '../../database/Store';
 import type { GazetteerEntryRow } from '../../database/tables';
 import { findMatchingKeys, type MatchingKey } from './findMatchingKeys';
+import { interpretQuery, type QueryInterpretation } from './interpretQuery';
 
 const MAX_RESULT_COUNT = 10;
-/** A match this near outranks a farther one of a better kind. */
 const LOCAL_RADIUS_METERS = 50_000;
 
-/** Removes the country and postal code of a pasted address, and turns "1-9-1 Marunouchi, Chiyoda" into "Marunouchi 1-9-1". */
-function normalizeAddress(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/^(日本[、,]\s*)?(〒?\s*\d{3}-?\d{4}\s*)?/, '')
-    .replace(/^([\p{sc=Latin}\d\s'-]+),.*/u, '$1')
-    .replace(/^(\d[\d-]*(?: ?chome[\d-]*)?) (\p{sc=Latin}.*)/iu, '$2 $1');
+function sortByRank<Item>(
+  items: Item[],
+  getItemRank: (item: Item) => number[]
+): Item[] {
+  return items
+    .map((item) => ({ item, rank: getItemRank(item) }))
+    .sort(
+      (left, right) =>
+        left.rank
+          .map((value, index) => value - (right.rank[index] ?? 0))
+          .find(Boolean) ?? 0
+    )
+    .map(({ item }) => item);
 }
 
-function compareRanks(left: number[], right: number[]): number {
+/** True for a station or municipality that is named in full, unless the name reads as an address, as 本町1丁目 does. */
+function isLikelyDestination({
+  kind,
+  isExact,
+  searchKey,
+}: MatchingKey): boolean {
   return (
-    left.map((value, index) => value - (right[index] ?? 0)).find(Boolean) ?? 0
+    isExact &&
+    (kind === 'station' || kind === 'municipality') &&
+    !searchKey.endsWith('-')
   );
 }
 
@@ -37,13 +50,68 @@ function getRank(
     position ?? TOKYO_STATION,
     key
   );
+  const isRemote =
+    distanceMeters > LOCAL_RADIUS_METERS && !isLikelyDestination(key);
   return [
+    Number(isRemote && position !== null),
     Number(!key.isExact),
-    Number(position !== null && distanceMeters > LOCAL_RADIUS_METERS),
+    Number(isRemote),
     GEOCODE_KINDS.indexOf(key.kind),
     Number(!isSpelledAsTyped),
     distanceMeters,
   ];
+}
+
+async function findEntries(
+  tables: Tables,
+  interpretation: QueryInterpretation,
+  position: Coordinates | null
+): Promise<GazetteerEntryRow[]> {
+  const keys = await findMatchingKeys(
+    tables,
+    interpretation,
+    position ?? TOKYO_STATION
+  );
+  const bestKeys = new Map<string, MatchingKey>();
+  for (const key of sortByRank(keys, (item) => getRank(item, position))) {
+    if (bestKeys.size < MAX_RESULT_COUNT && !bestKeys.has(key.entryId)) {
+      bestKeys.set(key.entryId, key);
+    }
+  }
+  const entries = await tables.gazetteerEntries.findMany({
+    id: { in: [...bestKeys.keys()] },
+  });
+  const matches = [...bestKeys.values()].flatMap((key) =>
+    entries
+      .filter(({ id }) => id === key.entryId)
+      .map((entry) => ({ key, entry }))
+  );
+  // 霞ケ関 and 霞ヶ関 are different stations with one key, which only their names tell apart.
+  return sortByRank(matches, ({ key, entry }) =>
+    getRank(key, position, entry.name.includes(interpretation.name))
+  ).map(({ entry }) => entry);
+}
+
+async function findEntriesInLocality(
+  tables: Tables,
+  { locality, ...interpretation }: QueryInterpretation,
+  position: Coordinates | null
+): Promise<GazetteerEntryRow[]> {
+  if (!locality) {
+    return findEntries(tables, interpretation, position);
+  }
+  const { prefecture } = interpretation;
+  const [center] = await findEntries(
+    tables,
+    { name: locality, prefecture },
+    position
+  );
+  if (!center) {
+    return prefecture ? findEntries(tables, interpretation, position) : [];
+  }
+  return (await findEntries(tables, interpretation, center)).filter(
+    (entry) => calculateDistanceMeters(center, entry) <= LOCAL_RADIUS_METERS
+  );
 }
 
 /** Returns the gazetteer entries and lots that query names, best first. */
@@ -52,29 +120,15 @@ export async function geocode(
   query: string,
   position: Coordinates | null
 ): Promise<GazetteerEntryRow[]> {
-  const text = normalizeAddress(query);
-  const rankedKeys = (await findMatchingKeys(tables, text, position))
-    .map((key) => ({ key, rank: getRank(key, position) }))
-    .sort((left, right) => compareRanks(left.rank, right.rank));
-  const bestKeys = new Map<string, MatchingKey>();
-  for (const { key } of rankedKeys) {
-    if (bestKeys.size < MAX_RESULT_COUNT && !bestKeys.has(key.entryId)) {
-      bestKeys.set(key.entryId, key);
+  for (const interpretation of interpretQuery(query)) {
+    const entries = await findEntriesInLocality(
+      tables,
+      interpretation,
+      position
+    );
+    if (entries.length > 0) {
+      return entries;
     }
   }
-  const entries = await tables.gazetteerEntries.findMany({
-    id: { in: [...bestKeys.keys()] },
-  });
-  // 霞ケ関 and 霞ヶ関 are different stations with one key, which only their names tell apart.
-  return [...bestKeys.values()]
-    .flatMap((key) =>
-      entries
-        .filter(({ id }) => id === key.entryId)
-        .map((entry) => ({
-          entry,
-          rank: getRank(key, position, entry.name.startsWith(text)),
-        }))
-    )
-    .sort((left, right) => compareRanks(left.rank, right.rank))
-    .map(({ entry }) => entry);
+  return [];
 }

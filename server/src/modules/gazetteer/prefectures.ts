@@ -26,3 +26,18 @@ export const PREFECTURES: Prefecture[] = Object.entries(ENGLISH_NAMES).map(
 export function findLeadingPrefecture(text: string): Prefecture | undefined {
   return PREFECTURES.find(({ name }) => text.startsWith(name));
 }
+
+export function getShortName({ name }: Prefecture): string {
+  return name.replace(/[都府県]$/, '');
+}
+
+/** Accepts 大阪府, 大阪 and Osaka. */
+export function findPrefecture(text: string): Prefecture | undefined {
+  return PREFECTURES.find((prefecture) =>
+    [
+      prefecture.name,
+      getShortName(prefecture),
+      prefecture.nameEn.toLowerCase(),
+    ].includes(text.toLowerCase())
+  );
+}

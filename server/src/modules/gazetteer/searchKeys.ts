@@ -3,6 +3,9 @@ import { toRomaji } from 'wanakana';
 const KANJI_DIGITS = '一二三四五六七八九';
 const KANJI_NUMBER_PATTERN =
   /(?:[二三四五六七八九]?十[一二三四五六七八九]?|[一二三四五六七八九])(?=丁|条|番|線|号|地割)/g;
+/** Written in several ways or left out: 丸の内 and 丸ノ内, 四ツ谷 and 四谷. */
+const CONNECTING_PARTICLE_PATTERN =
+  /(?<=\p{sc=Han})[ヶケヵがガのノ之ツッつっ](?=\p{sc=Han}|$)/gu;
 /** Keeps a key within the size limit of a PostgreSQL index entry, however NFKC expands the text. */
 const MAX_KEY_LENGTH = 200;
 
@@ -44,9 +47,8 @@ export function toSearchKey(text: string): string {
     .toLowerCase()
     .replace(KANJI_NUMBER_PATTERN, parseKanjiNumber)
     .replace(/大?字(?=.)/g, '')
-    .replace(/(?<=\p{sc=Han})[ヶケヵ](?!\p{sc=Katakana}|ー)/gu, 'が')
-    .replace(/(?<=\p{sc=Han})[ッっ](?=\p{sc=Han})/gu, 'つ')
-    .replace(/(?<=\p{sc=Han})之/gu, 'の')
+    .replace(CONNECTING_PARTICLE_PATTERN, '')
+    .replace(/御/g, 'お')
     .replace(/[ぁ-ゖァ-ヶ]+/g, (kana) => toRomaji(kana))
     .replace(/(\d+)[\s-]*(?:丁目?|番地?|号|chou?me)?/g, '$1-')
     .replace(/(?<!\d)-|[^\p{L}\d-]|ー/gu, '');
@@ -65,5 +67,7 @@ export function toSearchKeys(spellings: (string | null)[]): string[] {
 export function romanizeReading(kana: string): string {
   return toRomaji(kana.replace(/ー/g, '').replace(/・/g, ' '))
     .replace(/(nou(?:chi|e|ra))|(o)[ou]|(u)u/g, '$1$2$3')
+    .replace(/'/g, '-')
+    .replace(/([a-z])(\d+)(?=[a-z])/g, '$1 $2-')
     .replace(/(?<=^|\s)[a-z]/g, (letter) => letter.toUpperCase());
 }
