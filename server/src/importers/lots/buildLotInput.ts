@@ -9,7 +9,7 @@ import {
 import type { z } from 'zod';
 import type { LotDraft } from './groupLotRows';
 import { mergeFeeRules, mergeSessionFeeCap } from './mergeTariff';
-import type { LotIssues } from './readLotFile';
+import type { LotIssues } from './LotIssues';
 
 function describeIssue({ input, message }: z.core.$ZodIssue): string {
   if (isErrorCode(message)) {

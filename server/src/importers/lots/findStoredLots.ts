@@ -2,7 +2,7 @@ import { calculateDistanceMeters, coordinatesSchema } from '@komadome/core';
 import type { Tables } from '../../database/Store';
 import type { LotRow } from '../../database/tables';
 import type { LotDraft } from './groupLotRows';
-import type { LotIssues } from './readLotFile';
+import type { LotIssues } from './LotIssues';
 
 /** A lot of the same name within this distance is the same lot, with corrected coordinates. */
 const SAME_LOT_RADIUS_METERS = 100;

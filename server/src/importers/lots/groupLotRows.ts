@@ -1,7 +1,8 @@
 import { slugSchema } from '@komadome/core';
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { LotFileRow, LotIssues } from './readLotFile';
+import type { LotIssues } from './LotIssues';
+import type { LotFileRow } from './readLotFile';
 
 export interface RuleDraft {
   rowNo: number;
@@ -72,13 +73,13 @@ function addRow(draft: LotDraft, row: LotFileRow, issues: LotIssues): void {
 }
 
 /** Returns one draft for each lot, in the order of the file. */
-export function groupLotRows(
-  rows: LotFileRow[],
+export async function groupLotRows(
+  rows: AsyncIterable<LotFileRow>,
   issues: LotIssues
-): LotDraft[] {
+): Promise<LotDraft[]> {
   const drafts = new Map<string, LotDraft>();
   let draft: LotDraft | undefined;
-  for (const row of rows) {
+  for await (const row of rows) {
     if (!draft || !isContinuation(row, draft)) {
       const givenId = getGivenId(row);
       const id = givenId ?? generateLotId(row);

@@ -8,7 +8,8 @@ import { ImportError } from '../ImportError';
 import { buildLotInput } from './buildLotInput';
 import { findStoredLots } from './findStoredLots';
 import { groupLotRows, type LotDraft } from './groupLotRows';
-import { readLotFile, type LotIssues } from './readLotFile';
+import type { LotIssues } from './LotIssues';
+import { readLotFile } from './readLotFile';
 
 const BATCH_SIZE = 512;
 
@@ -110,10 +111,10 @@ export async function importLots(
     options,
     (rowCount) => options.onProgress('read', rowCount)
   );
-  if (rows.length === 0) {
+  const drafts = await groupLotRows(rows, issues);
+  if (drafts.length === 0) {
     throw new ImportError(`${options.path} has no rows below its header.`);
   }
-  const drafts = groupLotRows(rows, issues);
   const plan = await planChanges(store, drafts, issues, options);
   if (!options.isDryRun) {
     await writeChanges(store, plan.changes, issues, options);

@@ -1,6 +1,6 @@
 import type { FeeRule, LotInput } from '@komadome/core';
 import { hasAnyValue, type LotDraft } from './groupLotRows';
-import type { LotIssues } from './readLotFile';
+import type { LotIssues } from './LotIssues';
 
 type Fields = Record<string, unknown>;
 

@@ -1,7 +1,8 @@
 import { CellError, foldText, isBlankCell } from '../cellParsers';
 import { openCsvTable, type CsvRow, type CsvSource } from '../csvTable';
-import { ImportError, type ImportIssue } from '../ImportError';
-import { findLotColumn, LOT_COLUMNS, type LotColumn } from './lotColumns';
+import { ImportError } from '../ImportError';
+import { findLotColumn, type LotColumn } from './lotColumns';
+import { LotIssues } from './LotIssues';
 
 const PROGRESS_INTERVAL_ROWS = 1000;
 /** Beside tariff columns, ignoring a header like these would charge a wrong fee. */
@@ -16,45 +17,9 @@ export interface LotFileRow extends Record<
   rowNo: number;
 }
 
-/** Collects issues under the headers that the file uses. */
-export class LotIssues {
-  private readonly issues = new Map<string, ImportIssue>();
-
-  constructor(private readonly headers: string[]) {}
-
-  /** Keeps only the first issue of a cell. */
-  add(rowNo: number, column: string, message: string): void {
-    const key = `${rowNo}:${column}`;
-    this.issues.set(key, this.issues.get(key) ?? { rowNo, column, message });
-  }
-
-  addForField(
-    rowNo: number,
-    group: LotColumn['group'],
-    field: string,
-    message: string
-  ): void {
-    const column = LOT_COLUMNS.find(
-      (candidate) => candidate.group === group && candidate.field === field
-    );
-    const header =
-      column && this.headers.find((text) => findLotColumn(text) === column);
-    this.add(rowNo, header ?? column?.headers[0] ?? field, message);
-  }
-
-  throwIfAny(): void {
-    const { size } = this.issues;
-    if (size > 0) {
-      throw ImportError.fromIssues(
-        [...this.issues.values()],
-        `${size} ${size === 1 ? 'error' : 'errors'}. Nothing was imported.`
-      );
-    }
-  }
-}
-
 export interface LotFile {
-  rows: LotFileRow[];
+  /** Adds to issues while it is iterated. */
+  rows: AsyncIterable<LotFileRow>;
   ignoredHeaders: string[];
   issues: LotIssues;
 }
@@ -142,20 +107,23 @@ export async function readLotFile(
       `${source.path} has no header row. Expected the columns name, lat and lng (名称, 緯度, 経度), or id and the columns to update, separated by commas, tabs or semicolons.`
     );
   }
-  const { header, format: columns } = table;
+  const { header, rows, format: columns } = table;
   const issues = new LotIssues(header.cells);
   checkHeader(header, columns, issues);
   issues.throwIfAny();
-  const rows: LotFileRow[] = [];
-  for await (const row of table.rows) {
-    rows.push(parseRow(row, header, columns, issues));
-    if (rows.length % PROGRESS_INTERVAL_ROWS === 0) {
-      onProgress(rows.length);
+  async function* parseRows(): AsyncGenerator<LotFileRow> {
+    let rowCount = 0;
+    for await (const row of rows) {
+      yield parseRow(row, header, columns, issues);
+      rowCount += 1;
+      if (rowCount % PROGRESS_INTERVAL_ROWS === 0) {
+        onProgress(rowCount);
+      }
     }
+    onProgress(rowCount);
   }
-  onProgress(rows.length);
   const ignoredHeaders = header.cells.filter(
     (text, index) => text && !columns[index]
   );
-  return { rows, ignoredHeaders, issues };
+  return { rows: parseRows(), ignoredHeaders, issues };
 }

@@ -15,10 +15,7 @@ import { serializeLotSearch } from './serializeLotSearch';
 
 export const lotHandlers = {
   searchLots: ({ query }, { lotIndex, clock }) =>
-    serializeLotSearch(
-      lotIndex.search(query.bbox, query),
-      clock.now()
-    ) as never,
+    serializeLotSearch(lotIndex.search(query.bbox, query), clock.now()),
   listNearbyLots: ({ query }, { lotIndex }) =>
     toSinglePage(
       lotIndex
