@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@komadome/core';
 import { anonymiseDeletedUsers } from '../workflows/accounts/anonymiseDeletedUsers';
 import { numberLotChanges, syncLotIndex } from '../workflows/lots/syncLotIndex';
-import { recountReservationOnlyLots } from '../workflows/lots/updateLot';
+import { recountReservationOnlyLots } from '../workflows/lots/recountReservationOnlyLots';
 import { openFollowOnSessions } from '../workflows/parking/openFollowOnSessions';
 import { removeDeletedMethods } from '../workflows/paymentMethods/removeDeletedMethods';
 import { reconcilePayments } from '../workflows/payments/reconcilePayments';

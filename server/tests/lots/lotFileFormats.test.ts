@@ -126,6 +126,7 @@ test.each([
   ['one id for two lots', [HEADER, DAY_ROW, 'a,宝町,35.67,139.77'], /^Row 3, column name: .*row 2/],
   ['an unquoted comma', [HEADER, DAY_ROW.replace('2400', '2,400')], /^Row 2, column 11: /],
   ['an unquoted comma under a blank header', [`${HEADER},,`, DAY_ROW.replace('2400', '2,400')], /^Row 2, column 11: /],
+  ['an unquoted comma before a blank cell', [HEADER, NIGHT_ROW.replace('110', '1,100')], /^Row 2, column unit_yen: The row has more cells/],
   ['an unclosed quote', [HEADER, DAY_ROW, 'b,"宝町,35,139'], /^Row 3, column 2: a quotation mark is not closed/],
   ['a misspelled tariff header', [HEADER.replace('max_yen', 'maximum_yen'), DAY_ROW], /^Row 1, column maximum_yen: /],
   ['two columns for one field', ['name,lat,lng,緯度'], /^Row 1, column 緯度: Columns 2 and 4/],

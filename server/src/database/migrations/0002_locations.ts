@@ -26,7 +26,7 @@ create table lots (
 );
 create index on lots (change_no, id);
 create index on lots (name);
-create index on lots (type, has_machine_events);
+create index on lots (type, has_machine_events, id);
 
 -- change_no is an integer. double precision is exact up to 2^53 and, unlike bigint, is read as a number.
 create table change_counters (

@@ -63,22 +63,38 @@ function checkHeader(
   });
 }
 
-function parseRow(
+/** An unquoted delimiter, as in 1,200, shifts the later cells. The surplus cell is blank when the last column is. */
+function checkCellCount(
   { rowNo, cells }: CsvRow,
   header: CsvRow,
+  columns: Columns,
+  issues: LotIssues
+): void {
+  cells.forEach((text, index) => {
+    const isPastHeader =
+      text && !header.cells[index] && !header.cells.slice(index).some(Boolean);
+    const isSplitAmount =
+      cells.length > header.cells.length &&
+      columns[index]?.field.endsWith('Yen') &&
+      /^\D?\d{1,2},\d{3}\D?$/.test(`${text},${cells[index + 1]}`);
+    if (isPastHeader || isSplitAmount) {
+      issues.add(
+        rowNo,
+        header.cells[index] || String(index + 1),
+        'The row has more cells than the header. Quote a value that contains the delimiter.'
+      );
+    }
+  });
+}
+
+function parseRow(
+  { rowNo, cells }: CsvRow,
   columns: Columns,
   issues: LotIssues
 ): LotFileRow {
   const row: LotFileRow = { rowNo, key: {}, lot: {}, cap: {}, rule: {} };
   cells.forEach((text, index) => {
     const column = columns[index];
-    if (text && index >= header.cells.length) {
-      issues.add(
-        rowNo,
-        String(index + 1),
-        `The header has only ${header.cells.length} columns. Quote a value that contains the delimiter.`
-      );
-    }
     if (!column) {
       return;
     }
@@ -114,7 +130,8 @@ export async function readLotFile(
   async function* parseRows(): AsyncGenerator<LotFileRow> {
     let rowCount = 0;
     for await (const row of rows) {
-      yield parseRow(row, header, columns, issues);
+      checkCellCount(row, header, columns, issues);
+      yield parseRow(row, columns, issues);
       rowCount += 1;
       if (rowCount % PROGRESS_INTERVAL_ROWS === 0) {
         onProgress(rowCount);

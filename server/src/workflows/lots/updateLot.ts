@@ -7,7 +7,6 @@ import { saveGazetteerEntries } from '../../modules/gazetteer/gazetteerEntries';
 import {
   createLotRow,
   getChangeColumns,
-  lockLot,
   lockOrCreateLot,
   writeLotChanges,
 } from '../../modules/lots/lots';
@@ -15,7 +14,7 @@ import { listCurrentSessions } from '../../modules/parkingSessions/parkingSessio
 import { listFreeStallNos } from '../../modules/reservations/reservations';
 import type { ServerContext } from '../../ServerContext';
 
-async function countAvailableStalls(
+export async function countAvailableStalls(
   tables: Tables,
   lot: LotRow,
   now: Date
@@ -107,23 +106,4 @@ export async function saveLotBatch<Item extends { id: string }>(
   }
   await upsertInBatches(transaction.lots, ['id'], rows);
   await saveGazetteerEntries(transaction, rows.map(createLotEntry));
-}
-
-/** The availability of a reservation-only lot changes as bookings start and end, without any event. */
-export async function recountReservationOnlyLots(
-  context: ServerContext
-): Promise<void> {
-  const { store, clock } = context;
-  for (const lot of await store.lots.findMany({
-    type: 'reservable',
-    hasMachineEvents: true,
-  })) {
-    if (
-      (await countAvailableStalls(store, lot, clock.now())) !== lot.available
-    ) {
-      await store.runTransaction(async (transaction) =>
-        updateLot(context, transaction, await lockLot(transaction, lot.id), {})
-      );
-    }
-  }
 }
