@@ -34,6 +34,9 @@ export interface GazetteerFormat {
 const MUNICIPALITY_PATTERN =
   /^(?:(?:四日市|廿日市|野々市|大和郡山|蒲郡|小郡)市|(?:余市|高市|[^市区]{1,4})郡.+?[町村]町?|.{1,7}?[市区]|.+?[町村])/;
 
+/** The number of the 丁目 alone, or the postal code list's placeholder 以下に掲載がない場合. */
+const MISSING_READING_PATTERN = /^\d+$|^イカニケイサイガナイバアイ/;
+
 function parseRequiredText(text: string): string {
   if (!text) {
     throw new CellError('a value', text);
@@ -109,8 +112,9 @@ const TOWN_FORMAT: GazetteerFormat = {
       entry: createTownEntry({
         code: `${readCell('市区町村コード', Number)}:${town}:${section}`,
         name: town + section,
-        // The file has no reading for a section (小字), and for some towns only the number of the 丁目.
-        reading: section || /^\d+$/.test(reading) ? '' : reading,
+        // The file has no reading for a section (小字).
+        reading:
+          section || MISSING_READING_PATTERN.test(reading) ? '' : reading,
         prefecture: readCell('都道府県コード', parsePrefecture),
         municipality: readCell('市区町村名', parseRequiredText),
         municipalityEn: readCell(

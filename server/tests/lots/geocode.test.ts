@@ -81,6 +81,15 @@ describe.each(['postgres', 'memory'])('on the %s store', (storage) => {
     }
   );
 
+  test('a remote municipality and its station rank above a local town of their name', async () => {
+    expect((await geocode('渋谷', OSAKA)).map(({ region }) => region)).toEqual([
+      '東京都渋谷区',
+      '東京都',
+      '大阪府池田市',
+      '東京都渋谷区',
+    ]);
+  });
+
   test('the nearest of 300 towns with one name is first of 10 results', async () => {
     const rows = Array.from(
       { length: 300 },

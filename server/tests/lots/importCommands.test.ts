@@ -74,8 +74,8 @@ test('import-gazetteer reports progress and its counts', async () => {
     await runCommand(createImportTarget(), 'import-gazetteer', STATION_LINES)
   ).toEqual({
     stdout: expect.stringContaining(
-      'Read 10 station rows: 9 added or changed, 0 unchanged, 1 skipped'
+      'Read 11 station rows: 10 added or changed, 0 unchanged, 1 skipped'
     ),
-    stderr: 'Rows read: 10\n',
+    stderr: 'Rows read: 11\n',
   });
 });

@@ -13,9 +13,9 @@ describe.each(['postgres', 'memory'])('on the %s store', (storage) => {
   const compressedTowns = gzipSync(TOWN_LINES.join('\n'));
 
   test.each([
-    ['station', STATION_LINES, 'station.csv', 9, 1],
+    ['station', STATION_LINES, 'station.csv', 10, 1],
     ['municipality', MUNICIPALITY_LINES, 'cities.csv', 4, 0],
-    ['town', compressedTowns, 'latest.csv.gz', 7, 1],
+    ['town', compressedTowns, 'latest.csv.gz', 9, 1],
   ])(
     'a %s file is recognised by its header, and a repeat changes nothing',
     async (kind, content, name, changedCount, skippedCount) => {

@@ -124,7 +124,7 @@ test.each([
   ['half a time window', [HEADER, DAY_ROW.replace('22:00', '')], /^Row 2, column to_time: A value is required/],
   ['overlapping rules', [HEADER, DAY_ROW, NIGHT_ROW.replace('22:00', '21:00')], /^Row 3, column from_time: Two fee rules cover the same time/],
   ['one id for two lots', [HEADER, DAY_ROW, 'a,宝町,35.67,139.77'], /^Row 3, column name: .*row 2/],
-  ['an unquoted comma', [HEADER, DAY_ROW.replace('2400', '2,400')], /^Row 2, column 11: /],
+  ['an unquoted comma', [HEADER, DAY_ROW.replace('2400', '2,400')], /^Row 2, column max_yen: The row has more cells/],
   ['an unquoted comma under a blank header', [`${HEADER},,`, DAY_ROW.replace('2400', '2,400')], /^Row 2, column 11: /],
   ['an unquoted comma before a blank cell', [HEADER, NIGHT_ROW.replace('110', '1,100')], /^Row 2, column unit_yen: The row has more cells/],
   ['an unclosed quote', [HEADER, DAY_ROW, 'b,"宝町,35,139'], /^Row 3, column 2: a quotation mark is not closed/],

@@ -70,21 +70,22 @@ function checkCellCount(
   columns: Columns,
   issues: LotIssues
 ): void {
-  cells.forEach((text, index) => {
+  const faultIndex = cells.findIndex((text, index) => {
     const isPastHeader =
       text && !header.cells[index] && !header.cells.slice(index).some(Boolean);
     const isSplitAmount =
       cells.length > header.cells.length &&
       columns[index]?.field.endsWith('Yen') &&
       /^\D?\d{1,2},\d{3}\D?$/.test(`${text},${cells[index + 1]}`);
-    if (isPastHeader || isSplitAmount) {
-      issues.add(
-        rowNo,
-        header.cells[index] || String(index + 1),
-        'The row has more cells than the header. Quote a value that contains the delimiter.'
-      );
-    }
+    return isPastHeader || isSplitAmount;
   });
+  if (faultIndex >= 0) {
+    issues.add(
+      rowNo,
+      header.cells[faultIndex] || String(faultIndex + 1),
+      'The row has more cells than the header. Quote a value that contains the delimiter.'
+    );
+  }
 }
 
 function parseRow(

@@ -51,7 +51,7 @@ function listTownPrefixes(queryKey: string): string[] {
       queryKey.slice(0, index + number.length),
     ]);
   return [...new Set(prefixes)]
-    .filter((prefix) => prefix && prefix !== queryKey)
+    .filter((prefix) => /\p{L}/u.test(prefix) && prefix !== queryKey)
     .reverse();
 }
 

@@ -1,6 +1,5 @@
 import {
   calculateDistanceMeters,
-  GEOCODE_KINDS,
   TOKYO_STATION,
   type Coordinates,
 } from '@komadome/core';
@@ -8,59 +7,9 @@ import type { Tables } from '../../database/Store';
 import type { GazetteerEntryRow } from '../../database/tables';
 import { findMatchingKeys, type MatchingKey } from './findMatchingKeys';
 import { interpretQuery, type QueryInterpretation } from './interpretQuery';
+import { createRanker, LOCAL_RADIUS_METERS, sortByRank } from './ranking';
 
 const MAX_RESULT_COUNT = 10;
-const LOCAL_RADIUS_METERS = 50_000;
-
-function sortByRank<Item>(
-  items: Item[],
-  getItemRank: (item: Item) => number[]
-): Item[] {
-  return items
-    .map((item) => ({ item, rank: getItemRank(item) }))
-    .sort(
-      (left, right) =>
-        left.rank
-          .map((value, index) => value - (right.rank[index] ?? 0))
-          .find(Boolean) ?? 0
-    )
-    .map(({ item }) => item);
-}
-
-/** True for a station or municipality that is named in full, unless the name reads as an address, as 本町1丁目 does. */
-function isLikelyDestination({
-  kind,
-  isExact,
-  searchKey,
-}: MatchingKey): boolean {
-  return (
-    isExact &&
-    (kind === 'station' || kind === 'municipality') &&
-    !searchKey.endsWith('-')
-  );
-}
-
-/** Returns a tuple that sorts lower for a better match. */
-function getRank(
-  key: MatchingKey,
-  position: Coordinates | null,
-  isSpelledAsTyped = false
-): number[] {
-  const distanceMeters = calculateDistanceMeters(
-    position ?? TOKYO_STATION,
-    key
-  );
-  const isRemote =
-    distanceMeters > LOCAL_RADIUS_METERS && !isLikelyDestination(key);
-  return [
-    Number(isRemote && position !== null),
-    Number(!key.isExact),
-    Number(isRemote),
-    GEOCODE_KINDS.indexOf(key.kind),
-    Number(!isSpelledAsTyped),
-    distanceMeters,
-  ];
-}
 
 async function findEntries(
   tables: Tables,
@@ -72,8 +21,9 @@ async function findEntries(
     interpretation,
     position ?? TOKYO_STATION
   );
+  const getRank = createRanker(keys, position);
   const bestKeys = new Map<string, MatchingKey>();
-  for (const key of sortByRank(keys, (item) => getRank(item, position))) {
+  for (const key of sortByRank(keys, getRank)) {
     if (bestKeys.size < MAX_RESULT_COUNT && !bestKeys.has(key.entryId)) {
       bestKeys.set(key.entryId, key);
     }
@@ -88,7 +38,7 @@ async function findEntries(
   );
   // 霞ケ関 and 霞ヶ関 are different stations with one key, which only their names tell apart.
   return sortByRank(matches, ({ key, entry }) =>
-    getRank(key, position, entry.name.includes(interpretation.name))
+    getRank(key, entry.name.includes(interpretation.name))
   ).map(({ entry }) => entry);
 }
 
