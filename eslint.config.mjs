@@ -56,7 +56,7 @@ const importZones = [
   {
     target: 'app/src/components/checkout',
     from: 'app/src/components',
-    except: ['checkout', 'common'],
+    except: ['checkout', 'common', 'reminders/index.ts'],
     message: 'checkout imports none of its callers.',
   },
   {
