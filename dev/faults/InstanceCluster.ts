@@ -10,25 +10,29 @@ import type { Deployment } from '../testing/startDeployment';
 
 const RETRY_DELAY_MS = 50;
 const RETRY_TIMEOUT_MS = MINUTE_MS;
+const DEFECT_PATTERN = /deadlock|constraint|TypeError|ZodError/;
 
-/** Two production instances behind a round-robin client. */
+/** Production instances behind a round-robin client. */
 export class InstanceCluster {
   retryCount = 0;
   private requestCount = 0;
+  /** The running instances, oldest first. */
+  private readonly instances: ProductionInstance[] = [];
+  private readonly errorLogs: string[][] = [];
 
-  private constructor(
-    private readonly deployment: Deployment,
-    private readonly instances: ProductionInstance[]
-  ) {}
+  constructor(private readonly deployment: Deployment) {}
 
-  static async start(deployment: Deployment): Promise<InstanceCluster> {
-    return new InstanceCluster(
-      deployment,
-      await Promise.all([
-        deployment.startInstance(),
-        deployment.startInstance(),
-      ])
-    );
+  async addInstance(): Promise<void> {
+    const instance = await this.deployment.startInstance({
+      LOG_LEVEL: 'error',
+    });
+    this.instances.push(instance);
+    this.errorLogs.push(instance.logLines);
+  }
+
+  /** Returns the logged errors that no injected fault explains, which a client's retry would hide. */
+  listLoggedDefects(): string[] {
+    return this.errorLogs.flat().filter((line) => DEFECT_PATTERN.test(line));
   }
 
   getNextApiUrl(): string {
@@ -40,7 +44,7 @@ export class InstanceCluster {
   /** Sends SIGKILL to the older instance and starts a replacement. Calls must not overlap. */
   async replaceInstance(): Promise<void> {
     await this.instances.shift()?.stop('SIGKILL');
-    this.instances.push(await this.deployment.startInstance());
+    await this.addInstance();
   }
 
   /** The caller repeats a request unchanged after a connection error or a 5xx, as the app and machines do. */

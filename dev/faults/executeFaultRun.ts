@@ -84,7 +84,8 @@ export async function executeFaultRun(
     payments: new Map(),
     cashSessionIds: new Set(),
   };
-  const cluster = await InstanceCluster.start(deployment);
+  const cluster = new InstanceCluster(deployment);
+  await Promise.all([cluster.addInstance(), cluster.addInstance()]);
   const clients = await createClients(deployment, cluster, seed, records);
   const random = new SeededRandom(`${seed}:faults`);
   const injector = new FaultInjector(
@@ -118,6 +119,7 @@ export async function executeFaultRun(
     faultCounts: { ...injector.counts, clientRetries: cluster.retryCount },
     discrepancies: [
       ...requestErrors,
+      ...cluster.listLoggedDefects(),
       ...(await findDiscrepancies(store, charges, records)),
     ],
   };
