@@ -140,6 +140,15 @@ test('exports each payment once when they span several pages', async () => {
   );
 });
 
+test('names the path when PROCESSOR_URL has a wrong prefix', async () => {
+  const result = await deployment.runCommand(
+    ['export-payments', '2020-01-10', '-o', 'day.csv'],
+    { PROCESSOR_URL: `${deployment.environment.PROCESSOR_URL}/v1` }
+  );
+
+  expectFailure(result, 'does not serve GET /v1/v1/charges');
+});
+
 test.each([
   ['2020-02-30 -o kept.csv', {}, 'Expected a date as YYYY-MM-DD'],
   ['2020-01-10 -o missing/kept.csv', {}, 'its directory does not exist'],

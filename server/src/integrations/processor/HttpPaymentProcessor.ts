@@ -88,9 +88,13 @@ export class HttpPaymentProcessor implements PaymentProcessor {
       const query: URLSearchParams = new URLSearchParams(
         cursor ? { date, cursor } : { date }
       );
-      const page = chargePageSchema.parse(
-        await this.sendRequest('GET', `/charges?${query}`)
-      );
+      const body = await this.sendRequest('GET', `/charges?${query}`);
+      if (body === null) {
+        throw new Error(
+          `The processor does not serve GET ${this.basePath}/charges`
+        );
+      }
+      const page = chargePageSchema.parse(body);
       yield* page.items;
       cursor = page.nextCursor;
     } while (cursor);
