@@ -23,7 +23,7 @@ export interface GazetteerRecord {
   isClosed?: boolean;
 }
 
-export interface GazetteerFormat {
+interface GazetteerFormat {
   kind: GeocodeKind;
   columns: string[];
   /** Returns null for a row without a name or coordinates. */

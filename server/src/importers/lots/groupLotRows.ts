@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { LotIssues } from './LotIssues';
 import type { LotFileRow } from './readLotFile';
 
-export interface RuleDraft {
+interface RuleDraft {
   rowNo: number;
   fields: Record<string, unknown>;
 }
