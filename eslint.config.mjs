@@ -93,7 +93,15 @@ const NATIVE_LIBRARIES = [
 ];
 
 export default [
-  { ignores: ['**/dist/', '**/test-results/', 'app/android/', 'app/ios/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/*.generated.ts',
+      '**/test-results/',
+      'app/android/',
+      'app/ios/',
+    ],
+  },
   ...reactNativeConfig,
   {
     files: ['**/*.{js,mjs,ts,mts,tsx}'],

@@ -46,7 +46,7 @@ export type RootStackParamList = {
   Reservations: undefined;
   NewReservation:
     { lotId?: string; startAt?: string; endAt?: string } | undefined;
-  ReceiptDetail: { paymentId: string };
+  ReceiptDetail: { paymentId: string; shouldExport?: boolean };
   EditProfile: undefined;
   ChangePhone: undefined;
   Reminders: undefined;
