@@ -1,0 +1,26 @@
+import { toEpochMs, type Instant } from '@komadome/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useHasPassed } from '../../../hooks/useServerTime';
+import { SUBSCRIBED_REFETCH_INTERVAL_MS } from './useLotUpdates';
+
+const MAX_CURRENT_AGE_MS = 5 * SUBSCRIBED_REFETCH_INTERVAL_MS;
+
+type QueryTimes = Pick<UseQueryResult, 'dataUpdatedAt' | 'errorUpdatedAt'>;
+
+/** Unlike query.isError, this stays true while the next attempt is in flight. */
+export function hasLastFetchFailed(query: QueryTimes): boolean {
+  return query.errorUpdatedAt > query.dataUpdatedAt;
+}
+
+/** Returns fetchedAt when the data can no longer be presented as live: offline, after a failed fetch, or by age. */
+export function useStaleSince(
+  query: QueryTimes,
+  fetchedAt: Instant | null
+): Instant | null {
+  const isOnline = useIsOnline();
+  const isExpired = useHasPassed(
+    fetchedAt === null ? null : toEpochMs(fetchedAt) + MAX_CURRENT_AGE_MS
+  );
+  return !isOnline || isExpired || hasLastFetchFailed(query) ? fetchedAt : null;
+}
