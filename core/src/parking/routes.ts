@@ -9,7 +9,11 @@ import {
   USER_TIERS,
   type RouteGroup,
 } from '../schema';
-import { parkingSessionSchema, quoteSchema } from './schemas';
+import {
+  parkingSessionSchema,
+  quoteSchema,
+  trackedSessionSchema,
+} from './schemas';
 
 export const parkingRoutes = {
   createQuote: {
@@ -29,7 +33,7 @@ export const parkingRoutes = {
     path: '/sessions',
     summary: 'List tracked parking sessions with the fee so far',
     roles: USER_TIERS,
-    response: createListSchema(parkingSessionSchema),
+    response: createListSchema(trackedSessionSchema),
   },
   getSession: {
     method: 'GET',

@@ -34,6 +34,14 @@ export const parkingSessionSchema = parkingFeeSchema.extend({
 });
 export type ParkingSession = z.infer<typeof parkingSessionSchema>;
 
+export const UPCOMING_INCREASE_COUNT = 6;
+
+export const trackedSessionSchema = parkingSessionSchema.extend({
+  /** Up to UPCOMING_INCREASE_COUNT increases, starting with nextIncrease. */
+  upcomingIncreases: z.array(feeIncreaseSchema),
+});
+export type TrackedSession = z.infer<typeof trackedSessionSchema>;
+
 export const quoteSchema = parkingFeeSchema.extend({
   sessionId: idSchema,
   quoteVersion: quoteVersionSchema,

@@ -5,7 +5,10 @@ import {
   untrackSession,
 } from '../../modules/parkingSessions/trackedStays';
 import { createUserQuote } from '../../workflows/parking/createQuote';
-import { describeSession } from '../../workflows/parking/priceSession';
+import {
+  describeSession,
+  describeTrackedSession,
+} from '../../workflows/parking/priceSession';
 import type { HandlerGroup } from '../RouteHandlers';
 
 export const parkingHandlers = {
@@ -15,7 +18,7 @@ export const parkingHandlers = {
     const sessions = await listTrackedSessions(context.store, caller.userId);
     return toSinglePage(
       await Promise.all(
-        sessions.map((session) => describeSession(context, session))
+        sessions.map((session) => describeTrackedSession(context, session))
       )
     );
   },

@@ -6,6 +6,8 @@ import {
   toMachineTransaction,
   type MachineTransactionKey,
 } from '../../modules/machineTransactions/machineTransactions';
+import { lockSession } from '../../modules/parkingSessions/parkingSessions';
+import { trackStay } from '../../modules/parkingSessions/trackedStays';
 import {
   assertSameRequest,
   findEffectivePayment,
@@ -69,6 +71,9 @@ async function insertScanPayment(
     methodId: series.methodId,
     purchase,
   });
+  // The machine requested the quote, so nothing has added this stay to the user's listSessions yet.
+  const { stayId } = await lockSession(transaction, { id: scan.sessionId });
+  await trackStay(transaction, user.id, stayId, payment.createdAt);
   await endSeries(
     transaction,
     { id: series.id },

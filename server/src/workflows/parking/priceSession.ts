@@ -1,8 +1,12 @@
 import {
   calculateParkingFee,
   findNextFeeIncrease,
+  toEpochMs,
+  UPCOMING_INCREASE_COUNT,
+  type FeeIncrease,
   type ParkingSession,
   type Stay,
+  type TrackedSession,
 } from '@komadome/core';
 import type { Tables } from '../../database/Store';
 import type { LotRow, ParkingSessionRow } from '../../database/tables';
@@ -28,15 +32,20 @@ export async function loadStay(
   };
 }
 
-/** Adds the fee so far to an unpaid session. knownLot saves a query when the caller has it. */
-export async function describeSession(
+/** Returns null while the fee is fixed: during and after payment, and after the session ends. */
+async function loadAccruingStay(
   { store, clock }: ServerContext,
-  session: ParkingSessionRow,
-  knownLot?: LotRow
-): Promise<ParkingSession> {
-  const lot = knownLot ?? (await getLot(store, session.lotId));
+  session: ParkingSessionRow
+): Promise<Stay | null> {
   const isAccruing = session.status === 'open' || session.status === 'quoted';
-  const stay = isAccruing ? await loadStay(store, session, clock.now()) : null;
+  return isAccruing ? loadStay(store, session, clock.now()) : null;
+}
+
+function toParkingSession(
+  session: ParkingSessionRow,
+  lot: LotRow,
+  stay: Stay | null
+): ParkingSession {
   return {
     ...session,
     ...(stay && calculateParkingFee(lot, stay)),
@@ -48,4 +57,42 @@ export async function describeSession(
     exitDeadline: session.exitDeadline?.toISOString() ?? null,
     endedAt: session.endedAt?.toISOString() ?? null,
   };
+}
+
+/** Adds the fee so far to an unpaid session. knownLot saves a query when the caller has it. */
+export async function describeSession(
+  context: ServerContext,
+  session: ParkingSessionRow,
+  knownLot?: LotRow
+): Promise<ParkingSession> {
+  const lot = knownLot ?? (await getLot(context.store, session.lotId));
+  return toParkingSession(
+    session,
+    lot,
+    await loadAccruingStay(context, session)
+  );
+}
+
+/** Also lists upcomingIncreases, from which the app schedules reminders for the time it spends in the background. */
+export async function describeTrackedSession(
+  context: ServerContext,
+  session: ParkingSessionRow
+): Promise<TrackedSession> {
+  const lot = await getLot(context.store, session.lotId);
+  const stay = await loadAccruingStay(context, session);
+  const parkingSession = toParkingSession(session, lot, stay);
+  const upcomingIncreases: FeeIncrease[] = [];
+  let increase = parkingSession.nextIncrease;
+  while (
+    stay &&
+    increase &&
+    upcomingIncreases.length < UPCOMING_INCREASE_COUNT
+  ) {
+    upcomingIncreases.push(increase);
+    increase = findNextFeeIncrease(lot, {
+      ...stay,
+      endMs: toEpochMs(increase.at),
+    });
+  }
+  return { ...parkingSession, upcomingIncreases };
 }
