@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatMobileNumber, ROUTES } from '@komadome/core';
+import { formatMobileNumber, parseMobileNumber, ROUTES } from '@komadome/core';
 import { useMutation } from '@tanstack/react-query';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorBanner, FormField, Screen } from '../../common';
+import { Banner, Button, ErrorBanner, FormField, Screen } from '../../common';
 import { formatPhoneInput } from '../utils/inputFormats';
 import { StepIntroduction } from './StepIntroduction';
 
@@ -14,6 +14,7 @@ interface Props {
   heading: string;
   initialPhone: string;
   children?: ReactNode;
+  findPhoneError?(phone: string): string | null;
   onSubmit(phone: string): Promise<void>;
 }
 
@@ -22,15 +23,20 @@ export function PhoneStep({
   heading,
   initialPhone,
   children,
+  findPhoneError,
   onSubmit,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, watch } = useForm({
     resolver: zodResolver(ROUTES.sendSmsCode.body),
     defaultValues: { phone: formatMobileNumber(initialPhone) },
   });
   const sending = useMutation({ mutationFn: onSubmit });
-  const submitPhone = handleSubmit(({ phone }) => sending.mutate(phone));
+  const typedPhone = parseMobileNumber(watch('phone'));
+  const errorText = typedPhone && findPhoneError?.(typedPhone);
+  const submitPhone = handleSubmit(
+    ({ phone }) => !errorText && !sending.isPending && sending.mutate(phone)
+  );
 
   return (
     <Screen
@@ -39,6 +45,7 @@ export function PhoneStep({
         <Button
           label={t('auth.phone.send')}
           needsConnection
+          isDisabled={Boolean(errorText)}
           isLoading={sending.isPending}
           onPress={submitPhone}
         />
@@ -61,7 +68,11 @@ export function PhoneStep({
         formatInput={formatPhoneInput}
         onSubmitEditing={() => submitPhone()}
       />
-      <ErrorBanner error={sending.error} />
+      {errorText ? (
+        <Banner tone="error" message={errorText} />
+      ) : (
+        <ErrorBanner error={sending.error} />
+      )}
       {children}
     </Screen>
   );

@@ -10,6 +10,8 @@ interface Props {
   heading: string;
   /** Shown below the phone number field. */
   children?: ReactNode;
+  /** Returns user text that says why phone (E.164) cannot be used. The flow then asks for another number. */
+  findPhoneError?(phone: string): string | null;
   /** Submits the code. A rejection is shown beside the code field. */
   onVerify(verification: PhoneVerification): Promise<void>;
 }
@@ -19,6 +21,7 @@ export function PhoneVerificationFlow({
   title,
   heading,
   children,
+  findPhoneError,
   onVerify,
 }: Props): ReactNode {
   const { apiClient } = useServices();
@@ -43,11 +46,12 @@ export function PhoneVerificationFlow({
     setIsEditingPhone(false);
   }
 
-  return isEditingPhone || !sentCode ? (
+  return isEditingPhone || !sentCode || findPhoneError?.(sentCode.phone) ? (
     <PhoneStep
       title={title}
       heading={heading}
       initialPhone={sentCode?.phone ?? ''}
+      findPhoneError={findPhoneError}
       onSubmit={sendCode}
     >
       {children}

@@ -1,0 +1,90 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAuth } from '../../providers/AuthProvider';
+import { useServices } from '../../providers/ServicesContext';
+import type { ScreenProps } from '../../types/navigation';
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  QueryBoundary,
+  Screen,
+} from '../common';
+import { DeletionConsequences } from './components/DeletionConsequences';
+import { useDeletionPreview } from './hooks/useDeletionPreview';
+
+export function DeleteAccountScreen({
+  navigation,
+}: ScreenProps<'DeleteAccount'>): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { apiClient } = useServices();
+  const { signOut } = useAuth();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const preview = useDeletionPreview(!isConfirming);
+  const unfinishedPayment = preview.data?.unfinishedPayment;
+  const deletion = useMutation({
+    mutationFn: () => apiClient.request('deleteMe', {}),
+    onSuccess: () => signOut('accountDeleted'),
+  });
+
+  return (
+    <Screen
+      title={t('settings.deletion.title')}
+      footer={
+        preview.data && (
+          <Button
+            label={t('settings.deletion.action')}
+            variant="destructive"
+            needsConnection
+            isLoading={deletion.isPending}
+            disabledReason={
+              unfinishedPayment &&
+              formatter.formatError('deletion_blocked_by_payment')
+            }
+            onPress={() => {
+              deletion.reset();
+              setIsConfirming(true);
+            }}
+          />
+        )
+      }
+    >
+      <QueryBoundary query={preview}>
+        {(data) => (
+          <>
+            <Banner tone="warning" message={t('settings.deletion.warning')} />
+            {unfinishedPayment && (
+              <Button
+                label={t('settings.deletion.viewPayment')}
+                variant="secondary"
+                onPress={() =>
+                  navigation.navigate('PaymentResult', {
+                    paymentId: unfinishedPayment.id,
+                  })
+                }
+              />
+            )}
+            <DeletionConsequences preview={data} />
+          </>
+        )}
+      </QueryBoundary>
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('settings.deletion.confirmTitle')}
+          message={t('settings.deletion.confirmMessage')}
+          confirmLabel={t('settings.deletion.confirm')}
+          cancelLabel={t('settings.deletion.keep')}
+          isDestructive
+          needsConnection
+          isLoading={deletion.isPending}
+          error={deletion.error}
+          onConfirm={deletion.mutate}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { LANGUAGES, type Language, type LocalizedText } from '@komadome/core';
+import Languages from 'lucide-react-native/icons/languages';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLanguage } from '../../../providers/LanguageProvider';
+import { Dialog, ListRow } from '../../common';
+
+/** Never translated, so that a user who cannot read the current language finds their own. */
+const LANGUAGE_NAMES: LocalizedText = { ja: '日本語', en: 'English' };
+
+export function LanguageRow(): ReactNode {
+  const { t } = useTranslation();
+  const { preferredLanguage, setPreferredLanguage } = useLanguage();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const title = t('settings.language.title');
+
+  function getOptionLabel(language: Language | null): string {
+    return language ? LANGUAGE_NAMES[language] : t('settings.language.device');
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Languages}
+        title={title}
+        subtitle={getOptionLabel(preferredLanguage)}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && (
+        <Dialog
+          title={title}
+          hasListContent
+          onClose={() => setIsDialogOpen(false)}
+        >
+          <View role="radiogroup" aria-label={title}>
+            {[null, ...LANGUAGES].map((language) => (
+              <ListRow
+                key={String(language)}
+                title={getOptionLabel(language)}
+                selection={{
+                  role: 'radio',
+                  isChecked: language === preferredLanguage,
+                }}
+                onPress={() => {
+                  setPreferredLanguage(language);
+                  setIsDialogOpen(false);
+                }}
+              />
+            ))}
+          </View>
+        </Dialog>
+      )}
+    </>
+  );
+}
