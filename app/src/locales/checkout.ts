@@ -14,6 +14,16 @@ export const checkout = defineMessages({
       revokedOnNewDevice:
         'Switched off after a sign-in from a new device. Add it again.',
     },
+    pay: {
+      payWith: 'Pay with',
+      earnsOnePoint: 'Earns 1 point',
+      earnsPoints: 'Earns {{points}} points',
+      noMethodNeeded: 'No payment method is needed',
+      methodNeeded: 'Add a payment method to pay.',
+      submit: 'Pay {{amount}}',
+      submitFree: 'Confirm',
+      submitUnknown: 'Pay',
+    },
     tickets: {
       heading: 'Tickets · {{selected}} of {{limit}}',
       none: 'No ticket selected',
@@ -113,6 +123,16 @@ export const checkout = defineMessages({
       linked: '連携済み',
       revokedOnNewDevice:
         '新しい端末からのログインにより停止しました。再登録してください。',
+    },
+    pay: {
+      payWith: 'お支払い方法',
+      earnsOnePoint: '1ポイント獲得予定',
+      earnsPoints: '{{points}}ポイント獲得予定',
+      noMethodNeeded: 'お支払い方法は不要です',
+      methodNeeded: 'お支払い方法を追加してください。',
+      submit: '{{amount}}を支払う',
+      submitFree: '確定する',
+      submitUnknown: '支払う',
     },
     tickets: {
       heading: '駐車サービス券 · {{selected}}/{{limit}}枚',

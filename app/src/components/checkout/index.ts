@@ -7,11 +7,14 @@ export { FeeLineItems } from './components/FeeLineItems';
 export { MethodBadge } from './components/MethodBadge';
 export { MethodPicker } from './components/MethodPicker';
 export { MethodRow } from './components/MethodRow';
+export { MethodSection } from './components/MethodSection';
+export { PayButton } from './components/PayButton';
 export {
   PaymentTrackerProvider,
   usePaymentTracker,
 } from './components/PaymentTrackerProvider';
 export { ExitDeadlineBanner } from './components/result/ExitDeadlineBanner';
+export { SuccessConfetti } from './components/result/SuccessConfetti';
 export { TicketChecklist } from './components/TicketChecklist';
 export { TicketPicker } from './components/TicketPicker';
 export {

@@ -12,6 +12,7 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useClientConfig } from '../../../hooks/useClientConfig';
 import { PERSISTED_QUERY_OPTIONS } from '../../../providers/QueryProvider';
 import { useServices } from '../../../providers/ServicesContext';
+import { useAddedItem } from './useAddedItem';
 
 export interface MethodOption {
   method: PaymentMethod;
@@ -21,6 +22,7 @@ export interface MethodOption {
 
 export interface MethodSelection {
   context: PaymentContext;
+  netYen: number | null;
   query: UseQueryResult<Page<PaymentMethod>>;
   /** Brands that context does not accept are left out. */
   options: MethodOption[];
@@ -44,19 +46,7 @@ export function useMethodSelection(
   const query = usePaymentMethods();
   const methods = query.data?.items;
   const [selectedId, selectMethod] = useState<string | null>(null);
-  const [previousMethods, setPreviousMethods] = useState(methods);
-
-  if (methods !== previousMethods) {
-    setPreviousMethods(methods);
-    const addedMethod =
-      previousMethods &&
-      methods?.find(
-        ({ id }) => !previousMethods.some((previous) => previous.id === id)
-      );
-    if (addedMethod) {
-      selectMethod(addedMethod.id);
-    }
-  }
+  useAddedItem(methods, ({ id }) => selectMethod(id));
 
   const options = (methods ?? [])
     .filter((method) => isBrandAccepted(method, context))
@@ -77,5 +67,5 @@ export function useMethodSelection(
     usableMethods.find(({ isDefault }) => isDefault) ??
     usableMethods[0] ??
     null;
-  return { context, query, options, method, selectMethod };
+  return { context, netYen, query, options, method, selectMethod };
 }

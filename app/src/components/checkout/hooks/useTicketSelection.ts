@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useAuth } from '../../../providers/AuthProvider';
 import { useServices } from '../../../providers/ServicesContext';
+import { useAddedItem } from './useAddedItem';
 
 export interface TicketOption {
   ticket: Ticket;
@@ -27,13 +28,13 @@ export interface TicketSelection {
   toggleTicket(ticketId: string): void;
 }
 
-/** A ticket that can no longer be used drops out of selectedTickets. */
+/** A usable ticket that the user adds meanwhile is selected, and one that can no longer be used drops out of selectedTickets. */
 export function useTicketSelection(
   initialTicketIds: string[] = []
 ): TicketSelection {
   const { serverClock } = useServices();
   const isAvailable = useAuth().user?.tier === 'full';
-  const { data, error, isLoading } = useApiQuery(
+  const { data, error, isLoading, isFetchedAfterMount } = useApiQuery(
     'listTickets',
     {},
     { enabled: isAvailable }
@@ -50,23 +51,33 @@ export function useTicketSelection(
     !errorCode && chosenIds.includes(ticket.id) ? ticket : []
   );
   const selectedIds = selectedTickets.map(({ id }) => id);
+  const options = candidates.map(({ ticket, errorCode }) => {
+    const isSelected = selectedIds.includes(ticket.id);
+    return {
+      ticket,
+      errorCode,
+      isSelected,
+      isDisabled:
+        errorCode !== null ||
+        (!isSelected && selectedIds.length >= MAX_TICKETS_PER_PAYMENT),
+    };
+  });
+
+  // A cached list may lack an older ticket, which must not be spent unasked.
+  useAddedItem(isFetchedAfterMount ? data?.items : undefined, ({ id }) => {
+    if (
+      options.some(({ ticket, isDisabled }) => ticket.id === id && !isDisabled)
+    ) {
+      setChosenIds([...selectedIds, id]);
+    }
+  });
 
   return {
     isAvailable,
     isLoading,
     error: data ? null : error,
     selectedTickets,
-    options: candidates.map(({ ticket, errorCode }) => {
-      const isSelected = selectedIds.includes(ticket.id);
-      return {
-        ticket,
-        errorCode,
-        isSelected,
-        isDisabled:
-          errorCode !== null ||
-          (!isSelected && selectedIds.length >= MAX_TICKETS_PER_PAYMENT),
-      };
-    }),
+    options,
     toggleTicket: (ticketId) =>
       setChosenIds(
         selectedIds.includes(ticketId)

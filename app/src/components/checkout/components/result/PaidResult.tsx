@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { usePointsSummary } from '../../../../hooks/usePointsSummary';
 import { Banner, Button, ListGroup, ListRow, Screen } from '../../../common';
+import { ReminderOffer } from '../../../reminders';
 import { CashierClock } from './CashierClock';
 import { ExitDeadlineBanner } from './ExitDeadlineBanner';
 import { PaymentDetails } from './PaymentDetails';
@@ -96,6 +97,7 @@ export function PaidResult({ payment, onDone }: Props): ReactNode {
             )}
           />
         )}
+        <ReminderOffer payment={payment} />
         <PaymentDetails payment={payment} />
         {payment.pointsEarned > 0 && <EarnedPoints payment={payment} />}
         <Button
