@@ -1,20 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import Coins from 'lucide-react-native/icons/coins';
-import QrCode from 'lucide-react-native/icons/qr-code';
+import Store from 'lucide-react-native/icons/store';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useClientConfig } from '../../hooks/useClientConfig';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePointsSummary } from '../../hooks/usePointsSummary';
+import { useAuth } from '../../providers/AuthProvider';
 import { usePaymentMethods } from '../checkout';
-import { Button, Chip, Screen } from '../common';
+import {
+  Banner,
+  Chip,
+  ListGroup,
+  ListRow,
+  LoadingState,
+  Panel,
+  Screen,
+  Section,
+} from '../common';
+import { NearbyLotList, useNearbyLots, useTrackedSessions } from '../parking';
+import { IdlePanel } from './components/IdlePanel';
+import { SessionPanel } from './components/SessionPanel';
+import { Shortcuts } from './components/Shortcuts';
 
 export function HomeTab(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const isFullMember = useAuth().user?.tier === 'full';
+  const isOnline = useIsOnline();
   const points = usePointsSummary();
-  // Loaded ahead, so that the QR screen needs only its token request.
+  const nearby = useNearbyLots();
+  const sessions = useTrackedSessions();
+  const [mainSession, ...otherSessions] = sessions.data?.items ?? [];
+  const isFirstLoad = sessions.isPending && !sessions.isFetched;
+  // Loaded ahead, so that a payment screen needs only its token or quote.
   usePaymentMethods();
+  useClientConfig();
 
   return (
     <Screen
@@ -30,11 +55,52 @@ export function HomeTab(): ReactNode {
         )
       }
     >
-      <Button
-        label={t('home.shortcuts.MachinePayment')}
-        icon={QrCode}
-        onPress={() => navigation.navigate('MachinePayment')}
-      />
+      {!isOnline && (
+        <Banner tone="warning" icon={WifiOff} message={t('home.offline')} />
+      )}
+      {isOnline && sessions.errorUpdatedAt > sessions.dataUpdatedAt && (
+        <Banner tone="warning" message={t('home.refreshFailed')} />
+      )}
+      {isFirstLoad && (
+        <Panel isMain style={styles.loadingPanel}>
+          <LoadingState />
+        </Panel>
+      )}
+      {mainSession ? (
+        <SessionPanel key={mainSession.id} session={mainSession} />
+      ) : (
+        !isFirstLoad && <IdlePanel nearestLot={nearby.lots?.[0]} />
+      )}
+      <Shortcuts isFullMember={isFullMember} />
+      {otherSessions.length > 0 && (
+        <Section title={t('home.otherSessions')}>
+          {otherSessions.map((session) => (
+            <SessionPanel key={session.id} session={session} />
+          ))}
+        </Section>
+      )}
+      <Section title={t('home.nearby')}>
+        <NearbyLotList
+          nearby={nearby}
+          onSelect={({ id }) =>
+            navigation.navigate('StallEntry', { lotId: id })
+          }
+        />
+      </Section>
+      {isFullMember && (
+        <ListGroup>
+          <ListRow
+            icon={Store}
+            title={t('home.shop.title')}
+            subtitle={t('home.shop.hint')}
+            onPress={() => navigation.navigate('ScanCode')}
+          />
+        </ListGroup>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  loadingPanel: { minHeight: 288 },
+});

@@ -1,3 +1,16 @@
 import type { Feature } from '../../types/Feature';
+import { PayParkingScreen } from './PayParkingScreen';
+import { StallEntryScreen } from './StallEntryScreen';
 
-export const parkingFeature: Feature = { screens: [] };
+export { LiveFeePanel } from './components/LiveFeePanel';
+export { NearbyLotList } from './components/NearbyLotList';
+export { NearbyStallEntry } from './components/NearbyStallEntry';
+export { useNearbyLots } from './hooks/useNearbyLots';
+export { useTrackedSessions } from './hooks/useTrackedSessions';
+
+export const parkingFeature: Feature = {
+  screens: [
+    { name: 'StallEntry', component: StallEntryScreen, requiredTier: 'light' },
+    { name: 'PayParking', component: PayParkingScreen, requiredTier: 'light' },
+  ],
+};

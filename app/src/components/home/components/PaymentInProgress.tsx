@@ -1,0 +1,45 @@
+import { isPaymentUnfinished } from '@komadome/core';
+import { useNavigation } from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { usePaymentTracker } from '../../checkout';
+import { Banner, Button } from '../../common';
+
+interface Props {
+  sessionId: string;
+}
+
+/** Links to the payment only when it is this user's: a passenger can be paying for the same car. */
+export function PaymentInProgress({ sessionId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tracker = usePaymentTracker();
+  const ownPayment = useApiQuery(
+    'listPayments',
+    { query: {} },
+    { enabled: useIsScreenActive() }
+  ).data?.items.find(
+    (payment) => payment.sessionId === sessionId && isPaymentUnfinished(payment)
+  );
+
+  function openResult(paymentId: string): void {
+    // Holding the reference keeps PaymentRecovery from opening a second Result.
+    void tracker.holdReference({ kind: 'payment', id: paymentId });
+    navigation.navigate('PaymentResult', { paymentId });
+  }
+
+  return (
+    <>
+      <Banner icon={Hourglass} message={t('home.paying')} />
+      {ownPayment && (
+        <Button
+          label={t('home.viewPayment')}
+          onPress={() => openResult(ownPayment.id)}
+        />
+      )}
+    </>
+  );
+}
