@@ -1,0 +1,43 @@
+import CameraIcon from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import { AppText, Button, IconTile, Panel } from '../../common';
+import type { CameraProblem } from '../hooks/useCamera';
+
+const PRESENTATIONS = {
+  undetermined: { icon: CameraIcon, color: 'accent', action: 'scanner.allow' },
+  denied: { icon: CameraOff, color: 'warning', action: 'common.openSettings' },
+  unavailable: { icon: CameraOff, color: 'warning', action: 'common.retry' },
+} as const;
+
+interface Props {
+  problem: CameraProblem;
+  onResolve(): void;
+}
+
+export function CameraNotice({ problem, onResolve }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { icon, color, action } = PRESENTATIONS[problem];
+  return (
+    <Panel isMain>
+      <View style={styles.header}>
+        <IconTile icon={icon} color={color} />
+        <AppText role="heading" isBold style={styles.title}>
+          {t(`scanner.camera.${problem}.title`)}
+        </AppText>
+      </View>
+      <AppText variant="small" color="textSecondary">
+        {t(`scanner.camera.${problem}.message`)}
+      </AppText>
+      <Button label={t(action)} variant="secondary" onPress={onResolve} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});
