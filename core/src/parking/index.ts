@@ -1,2 +1,3 @@
 export * from './paymentRange';
 export * from './schemas';
+export * from './sessionRules';

@@ -2,7 +2,6 @@ import {
   addMilliseconds,
   EXIT_DEADLINE_MINUTES,
   MINUTE_MS,
-  type ErrorCode,
 } from '@komadome/core';
 import type { Tables, Transaction } from '../../database/Store';
 import type { Comparison } from '../../database/Table';
@@ -29,14 +28,6 @@ export function isOverdue(session: ParkingSessionRow, now: Date): boolean {
 
 export function calculateExitDeadline(paidAt: Date): Date {
   return addMilliseconds(paidAt, EXIT_DEADLINE_MINUTES * MINUTE_MS);
-}
-
-/** Returns why session cannot be quoted or paid, or null when it can. */
-export function findSessionError(session: ParkingSessionRow): ErrorCode | null {
-  if (session.status === 'paid') {
-    return 'session_already_paid';
-  }
-  return session.endedAt ? 'session_ended' : null;
 }
 
 /** Starts a stay, or with stayId and startedAt a follow-on session. */

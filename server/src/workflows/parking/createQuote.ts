@@ -3,6 +3,7 @@ import {
   calculateTicketDiscount,
   findPaymentRangeError,
   MAX_AMOUNT_YEN,
+  findSessionError,
   type MachineQuote,
   type MachineQuoteRequest,
   type Position,
@@ -11,7 +12,6 @@ import {
 import type { LotRow } from '../../database/tables';
 import { getLot } from '../../modules/lots/lots';
 import {
-  findSessionError,
   isOverdue,
   lockCurrentSession,
   type Stall,

@@ -1,6 +1,7 @@
 import {
   calculateTicketDiscount,
   findPaymentRangeError,
+  findSessionError,
   type Coordinates,
 } from '@komadome/core';
 import type { Transaction } from '../../../database/Store';
@@ -8,7 +9,6 @@ import type { UserRow } from '../../../database/tables';
 import { getLot } from '../../../modules/lots/lots';
 import {
   calculateExitDeadline,
-  findSessionError,
   lockSession,
 } from '../../../modules/parkingSessions/parkingSessions';
 import {
