@@ -21,7 +21,10 @@ function replaceAccountFlow(
     state.routes as PartialState<NavigationState>['routes']
   ).filter(({ name }) => !ACCOUNT_FLOW_SCREENS.includes(name));
   const routes = [
-    ...(keptRoutes.length > 0 ? keptRoutes : [{ name: 'Tabs' }]),
+    ...(keptRoutes.some(({ name }) => name === 'Tabs')
+      ? []
+      : [{ name: 'Tabs' }]),
+    ...keptRoutes,
     ...addedRoutes,
   ];
   return CommonActions.reset({ index: routes.length - 1, routes });
