@@ -59,6 +59,7 @@ export const map = defineMessages({
     list: {
       title: '{{number}} in this area',
       emptyTitle: 'This area',
+      priceBasis: 'Prices for {{duration}} from now',
       expand: 'List',
       collapse: 'Map',
       sortLabel: 'Sort by',
@@ -185,6 +186,7 @@ export const map = defineMessages({
     list: {
       title: 'このエリアに{{number}}件',
       emptyTitle: 'このエリア',
+      priceBasis: '今から{{duration}}の料金を表示',
       expand: '一覧',
       collapse: '地図',
       sortLabel: '並べ替え',

@@ -36,10 +36,7 @@ export interface MapScene {
   /** The place chosen in the search. */
   destination: Coordinates | null;
   /** Drawn only without tiles, where nothing else gives a scale. */
-  rings: {
-    center: Coordinates;
-    items: { radiusMeters: number; text: string }[];
-  };
+  rings: { center: Coordinates; radiiMeters: number[]; labels: MapLabel[] };
 }
 
 export type AppMessage =

@@ -1,6 +1,7 @@
 import type { Feature } from '../../types/Feature';
 import { LotDetailScreen } from './LotDetailScreen';
 
+export { PlaceResults } from './components/PlaceResults';
 export { MapTab } from './MapTab';
 
 export const mapFeature: Feature = {

@@ -1,0 +1,82 @@
+import type { TimeInterval } from '@komadome/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../../hooks/useFormatter';
+import { colors, spacing } from '../../../../theme';
+import {
+  AppText,
+  Badge,
+  IconTile,
+  LOT_STATUS_COLORS,
+  LotStatusBadge,
+  Touchable,
+} from '../../../common';
+import { formatStayPrice } from '../../utils/describeListing';
+import type { LotListing } from '../../utils/lotListings';
+import { isParkingLot, LOT_TYPE_ICONS } from '../../utils/lotTypes';
+
+interface Props {
+  listing: LotListing;
+  stay: TimeInterval;
+  onPress(lotId: string): void;
+}
+
+/** Unlike in ListRow, the badge moves below the text when both do not fit. */
+export function LotRow({ listing, stay, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { type, status, available } = listing;
+  return (
+    <Touchable onPress={() => onPress(listing.id)} style={styles.row}>
+      <IconTile
+        icon={LOT_TYPE_ICONS[type].icon}
+        color={LOT_TYPE_ICONS[type].iconColor}
+      />
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText isBold>
+            {formatter.localize(listing.name, listing.nameEn)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatter.joinParts(
+              formatter.formatDistance(listing.distanceMeters),
+              formatStayPrice(listing, { t, formatter, stay }) ??
+                t(`map.types.${type}`)
+            )}
+          </AppText>
+        </View>
+        {type === 'reservable' && <Badge label={t('map.types.reservable')} />}
+        {isParkingLot(listing) &&
+          (available ? (
+            <Badge
+              label={t('map.list.freeCount', { number: available })}
+              color={LOT_STATUS_COLORS[status]}
+            />
+          ) : (
+            <LotStatusBadge status={status} />
+          ))}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+    paddingHorizontal: spacing.panel,
+    borderTopWidth: 1,
+    borderTopColor: colors.control,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { PinView } from '../../../app/src/components/map/components/canvas/PinView';
+import type { MapCamera, MapScene } from '../../../app/src/mapPage/protocol';
+import {
+  sendToApp,
+  subscribeToApp,
+} from '../../../app/src/mapPage/script/appBridge';
+
+/** Speaks the map protocol in the Yandex page's place, and draws with the app's tile-free pin view. */
+export function FakeMapPage(): ReactNode {
+  const [camera, setCamera] = useState<MapCamera | null>(null);
+  const [scene, setScene] = useState<MapScene | null>(null);
+
+  useEffect(() => {
+    sendToApp({ type: 'ready' });
+    return subscribeToApp((message) =>
+      message.type === 'setCamera'
+        ? setCamera(message.camera)
+        : setScene(message.scene)
+    );
+  }, []);
+
+  return (
+    camera &&
+    scene && (
+      <PinView
+        camera={camera}
+        scene={scene}
+        onViewportChange={(viewport) => {
+          if (viewport.camera !== camera) {
+            setCamera(viewport.camera);
+          }
+          sendToApp({ type: 'viewportChanged', viewport });
+        }}
+        onPinPress={(pinId) => sendToApp({ type: 'pinPressed', pinId })}
+      />
+    )
+  );
+}
