@@ -1,2 +1,3 @@
+export * from './applyReceiptExport';
 export * from './invoiceRules';
 export * from './schemas';

@@ -7,7 +7,11 @@ import {
   USER_TIERS,
   type RouteGroup,
 } from '../schema';
-import { receiptExportSchema, receiptSchema } from './schemas';
+import {
+  receiptExportSchema,
+  receiptMonthSchema,
+  receiptSchema,
+} from './schemas';
 
 const receiptParamsSchema = z.object({ paymentId: idSchema });
 
@@ -20,6 +24,22 @@ export const receiptRoutes = {
     roles: USER_TIERS,
     query: pageQuerySchema.extend({ month: monthSchema.optional() }),
     response: createListSchema(receiptSchema).extend({ totalYen: z.int() }),
+  },
+  listReceiptMonths: {
+    method: 'GET',
+    path: '/receipts/months',
+    summary: 'List the months that have receipts, newest first, with totals',
+    roles: USER_TIERS,
+    response: createListSchema(receiptMonthSchema),
+  },
+  getReceiptsCsv: {
+    method: 'GET',
+    path: '/receipts/csv',
+    summary:
+      "Get a month's receipts as CSV text for Excel, oldest first; this issues no receipt",
+    roles: USER_TIERS,
+    query: z.object({ month: monthSchema }),
+    response: z.object({ csv: z.string() }),
   },
   getReceipt: {
     method: 'GET',

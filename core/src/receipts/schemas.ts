@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { paymentSchema } from '../payments';
-import { createTextSchema, idSchema, timestampSchema } from '../schema';
+import {
+  createTextSchema,
+  idSchema,
+  monthSchema,
+  timestampSchema,
+} from '../schema';
 
 /** The part of a receipt that is fixed when its payment succeeds. */
 export const receiptSnapshotSchema = paymentSchema
@@ -35,6 +40,14 @@ export const receiptSchema = receiptSnapshotSchema.extend({
   exportCount: z.int(),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
+
+export const receiptMonthSchema = z.object({
+  month: monthSchema,
+  receiptCount: z.int(),
+  /** Omits refunded payments, which receiptCount includes. */
+  totalYen: z.int(),
+});
+export type ReceiptMonth = z.infer<typeof receiptMonthSchema>;
 
 export const receiptExportSchema = z.object({
   /** Blank means no addressee. */

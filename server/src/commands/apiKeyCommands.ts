@@ -12,7 +12,7 @@ import {
   createApiKey,
   revokeApiKey,
 } from '../workflows/operator/manageApiKeys';
-import { formatTokyoTimestamp } from './formatTokyoTimestamp';
+import { formatTokyoTimestamp } from '../support/formatTokyoTimestamp';
 import { withEvents, withStore } from './resources';
 import { createArgumentParser, printLine, printTable } from './terminal';
 

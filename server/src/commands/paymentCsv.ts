@@ -1,18 +1,10 @@
-import { stringify, type Options } from 'csv-stringify/sync';
+import { formatExcelCsv, type CsvCell } from '../support/formatExcelCsv';
+import { formatTokyoTimestamp } from '../support/formatTokyoTimestamp';
 import type { PaymentComparison } from '../workflows/operator/compareDailyPayments';
 import { getChargeStatus } from '../workflows/operator/listPaymentProblems';
-import { formatTokyoTimestamp } from './formatTokyoTimestamp';
-
-const CSV_OPTIONS: Options = {
-  record_delimiter: 'windows',
-  escape_formulas: true,
-};
 
 /** payee_id and method have a text prefix, because Excel reads an id such as 0012 or 1-2 as a number or a date. */
-const COLUMNS: Record<
-  string,
-  (comparison: PaymentComparison) => string | number | null | undefined
-> = {
+const COLUMNS: Record<string, (comparison: PaymentComparison) => CsvCell> = {
   payment_id: ({ paymentId }) => paymentId,
   problems: ({ problems }) => problems.join(' '),
   receipt_no: ({ payment }) => payment?.receiptNo,
@@ -43,14 +35,12 @@ const COLUMNS: Record<
   processor_amount_yen: ({ charge }) => charge?.amountYen,
 };
 
-/** Starts with the byte order mark by which Excel recognises UTF-8. */
 export function formatCsvHeader(): string {
-  return stringify([Object.keys(COLUMNS)], { ...CSV_OPTIONS, bom: true });
+  return formatExcelCsv([Object.keys(COLUMNS)], { hasBom: true });
 }
 
 export function formatCsvRow(comparison: PaymentComparison): string {
-  return stringify(
-    [Object.values(COLUMNS).map((getCell) => getCell(comparison))],
-    CSV_OPTIONS
-  );
+  return formatExcelCsv([
+    Object.values(COLUMNS).map((getCell) => getCell(comparison)),
+  ]);
 }

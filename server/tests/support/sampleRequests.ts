@@ -103,6 +103,7 @@ export const SAMPLE_REQUEST_BUILDERS = {
   issueQrToken: async (fixture) => ({
     body: { purpose: 'machinePay', ...(await buildCheckout(fixture)) },
   }),
+  getReceiptsCsv: () => ({ query: { month: '2027-02' } }),
   claimTicket: async (fixture) => ({
     body: { ticketCode: await issueTicket(fixture) },
   }),

@@ -1,14 +1,17 @@
 import {
+  applyReceiptExport,
   calculateIncludedTaxYen,
   CONSUMPTION_TAX_PERCENT,
   getTokyoMonthInterval,
+  toTokyoMonth,
   type Page,
   type PageQuery,
   type Receipt,
+  type ReceiptMonth,
 } from '@komadome/core';
 import { findPage, mapPage } from '../../database/pagination';
 import type { Store, Tables, Transaction } from '../../database/Store';
-import { toTimeRange, updateRow } from '../../database/Table';
+import { toTimeRange, updateRow, type Where } from '../../database/Table';
 import type { PaymentRow, ReceiptRow } from '../../database/tables';
 import { requireFound } from '../../support/ApiError';
 
@@ -97,22 +100,72 @@ export async function getReceipt(
   return toReceipt(requireFound(await tables.receipts.findOne(key)));
 }
 
+function buildMonthFilter(userId: string, month: string): Where<ReceiptRow> {
+  return { userId, paidAt: toTimeRange(getTokyoMonthInterval(month)) };
+}
+
+function sumUnrefundedYen(
+  tables: Tables,
+  where: Where<ReceiptRow>
+): Promise<number> {
+  return tables.receipts.sum('netYen', { ...where, refundedAt: null });
+}
+
 export async function listReceipts(
   tables: Tables,
   userId: string,
   query: PageQuery & { month?: string }
 ): Promise<Page<Receipt> & { totalYen: number }> {
   const where = query.month
-    ? { userId, paidAt: toTimeRange(getTokyoMonthInterval(query.month)) }
+    ? buildMonthFilter(userId, query.month)
     : { userId };
   const [page, totalYen] = await Promise.all([
     findPage(tables.receipts, where, 'paidAt', query),
-    tables.receipts.sum('netYen', { ...where, refundedAt: null }),
+    sumUnrefundedYen(tables, where),
   ]);
   return { ...mapPage(page, toReceipt), totalYen };
 }
 
-/** Only the first export sets the addressee. */
+/** Oldest first. */
+export async function listMonthReceipts(
+  tables: Tables,
+  userId: string,
+  month: string
+): Promise<Receipt[]> {
+  const rows = await tables.receipts.findMany(buildMonthFilter(userId, month), {
+    orderBy: ['paidAt', 'id'],
+  });
+  return rows.map(toReceipt);
+}
+
+/** Steps from each month to the latest receipt before it, so it loads one row for each month that has any. */
+export async function listReceiptMonths(
+  tables: Tables,
+  userId: string
+): Promise<ReceiptMonth[]> {
+  const findLatest = (where: Where<ReceiptRow>): Promise<ReceiptRow | null> =>
+    tables.receipts.findOne(
+      { userId, ...where },
+      { orderBy: ['paidAt'], direction: 'desc' }
+    );
+  const months: ReceiptMonth[] = [];
+  let latestRow = await findLatest({});
+  while (latestRow) {
+    const month = toTokyoMonth(latestRow.paidAt);
+    const where = buildMonthFilter(userId, month);
+    const [receiptCount, totalYen, earlierRow] = await Promise.all([
+      tables.receipts.count(where),
+      sumUnrefundedYen(tables, where),
+      findLatest({
+        paidAt: { lt: new Date(getTokyoMonthInterval(month).startMs) },
+      }),
+    ]);
+    months.push({ month, receiptCount, totalYen });
+    latestRow = earlierRow;
+  }
+  return months;
+}
+
 export function recordReceiptExport(
   store: Store,
   key: ReceiptKey,
@@ -121,10 +174,7 @@ export function recordReceiptExport(
   return store.runTransaction(async ({ receipts }) => {
     const receipt = requireFound(await receipts.findOne(key, { lock: 'wait' }));
     return toReceipt(
-      await updateRow(receipts, receipt, {
-        exportCount: receipt.exportCount + 1,
-        addressee: receipt.exportCount === 0 ? addressee : receipt.addressee,
-      })
+      await updateRow(receipts, receipt, applyReceiptExport(receipt, addressee))
     );
   });
 }
