@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@komadome/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -5,13 +6,19 @@ import { useApiQuery, useInvalidateRoutes } from '../hooks/useApiQuery';
 import { useIsForeground } from '../hooks/useIsScreenActive';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useLiveEvent } from '../hooks/useLiveEvent';
+import { CACHE_KEYS } from '../services/OfflineCache';
 import { useAuth } from './AuthProvider';
 import { useServices } from './ServicesContext';
 
 /** Connects the query cache, the socket and the server clock to the app's lifecycle and connectivity. */
 export function ServerSynchroniser(): null {
-  const { apiClient, serverClock, liveUpdates, connectivityMonitor } =
-    useServices();
+  const {
+    apiClient,
+    serverClock,
+    liveUpdates,
+    connectivityMonitor,
+    offlineCache,
+  } = useServices();
   const { user, updateUser } = useAuth();
   const invalidateRoutes = useInvalidateRoutes();
   const isForeground = useIsForeground();
@@ -24,6 +31,20 @@ export function ServerSynchroniser(): null {
     });
     return () => subscription.remove();
   }, [serverClock]);
+
+  useEffect(() => {
+    let storedErrorMs = Infinity;
+    return apiClient.responses.subscribe(() => {
+      const errorMs = serverClock.getDeviceClockErrorMs();
+      if (Math.abs(errorMs - storedErrorMs) >= SECOND_MS) {
+        storedErrorMs = errorMs;
+        void offlineCache.setItem(
+          CACHE_KEYS.deviceClockErrorMs,
+          JSON.stringify(errorMs)
+        );
+      }
+    });
+  }, [apiClient, serverClock, offlineCache]);
 
   useEffect(
     () =>

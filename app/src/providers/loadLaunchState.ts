@@ -25,17 +25,19 @@ async function loadInstallationId({
   return installationId;
 }
 
-/** Reads only local storage, so the app opens without a connection. Sets the API client's bearer token. */
+/** Reads only local storage, so the app opens without a connection. Sets the API client's bearer token and the server clock. */
 export async function loadLaunchState(
   services: AppServices
 ): Promise<LaunchState> {
-  const { offlineCache, authTokenStore, apiClient } = services;
+  const { offlineCache, authTokenStore, apiClient, serverClock } = services;
   const installationId = await loadInstallationId(services);
-  const [token, user, preferredLanguage] = await Promise.all([
+  const [token, user, preferredLanguage, clockErrorMs] = await Promise.all([
     authTokenStore.readToken(),
     readCachedJson<User>(offlineCache, CACHE_KEYS.user),
     readCachedJson<Language>(offlineCache, CACHE_KEYS.language),
+    readCachedJson<number>(offlineCache, CACHE_KEYS.deviceClockErrorMs),
   ]);
+  serverClock.restoreDeviceClockError(clockErrorMs ?? 0);
   apiClient.bearerToken = user && token;
   return { installationId, user: token ? user : null, preferredLanguage };
 }

@@ -10,6 +10,7 @@ export const CACHE_KEYS = {
   installationId: 'installationId',
   user: 'user',
   language: 'language',
+  deviceClockErrorMs: 'deviceClockErrorMs',
 };
 
 export async function readCachedJson<Value>(

@@ -2,7 +2,7 @@ import { Emitter } from '../utils/Emitter';
 
 declare const performance: { now(): number };
 
-/** The server's time, kept by the monotonic clock. It equals the device's time until the first response. */
+/** The server's time, kept by the monotonic clock. Until the first response it is the device's time less its last known error. */
 export class ServerClock {
   readonly adjustments = new Emitter();
   private offsetMs = Date.now() - performance.now();
@@ -10,6 +10,16 @@ export class ServerClock {
 
   getTimeMs(): number {
     return Math.round(performance.now() + this.offsetMs);
+  }
+
+  /** Returns how far the device's wall clock is ahead of the server's. */
+  getDeviceClockErrorMs(): number {
+    return Date.now() - this.getTimeMs();
+  }
+
+  /** Call at launch with the last value of getDeviceClockErrorMs, so that the time is right without a connection. */
+  restoreDeviceClockError(errorMs: number): void {
+    this.adjust(this.getDeviceClockErrorMs() - errorMs);
   }
 
   /** The true time is between serverTimeMs and serverTimeMs + roundTripMs; an estimate in that range is kept. */
