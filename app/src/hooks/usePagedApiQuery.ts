@@ -28,11 +28,13 @@ export interface PagedQuery<Name extends PagedRouteName> {
 
 export function usePagedApiQuery<Name extends PagedRouteName>(
   name: Name,
-  request: RouteRequest<Name> & { query: object }
+  request: RouteRequest<Name> & { query: object },
+  options?: { enabled?: boolean; gcTime?: number }
 ): PagedQuery<Name> {
   const { apiClient } = useServices();
   const { user } = useAuth();
   const query = useInfiniteQuery({
+    ...options,
     queryKey: [...buildQueryKey(name, request, user?.id), 'pages'],
     queryFn: ({ pageParam, signal }) =>
       apiClient.request(
