@@ -14,11 +14,17 @@ export function Section({ title, detail, children }: Props): ReactNode {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <AppText role="heading" variant="small" color="textSecondary" isBold>
+        <AppText
+          role="heading"
+          variant="small"
+          color="textSecondary"
+          style={styles.text}
+          isBold
+        >
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="small" color="textSecondary">
+          <AppText variant="small" color="textSecondary" style={styles.text}>
             {detail}
           </AppText>
         ) : null}
@@ -30,6 +36,7 @@ export function Section({ title, detail, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.xs },
+  text: { flexShrink: 1 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
