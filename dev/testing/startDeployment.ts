@@ -77,7 +77,8 @@ export interface Deployment {
 
 /** Builds the production server, and starts the fake processor and an SMPP server for it. It starts no instance. */
 export async function startDeployment(
-  databaseUrl: string
+  databaseUrl: string,
+  baseOverrides: Environment = {}
 ): Promise<Deployment> {
   const buildDirectory = await buildServer();
   const smppServer = await startSmppServer();
@@ -94,6 +95,7 @@ export async function startDeployment(
   const instances: ProductionInstance[] = [];
   const environment = {
     ...BASE_ENVIRONMENT,
+    ...baseOverrides,
     DATABASE_URL: databaseUrl,
     SECRET_KEY: generateSecret(),
     PROCESSOR_URL: processorServer.baseUrl,
