@@ -125,6 +125,7 @@ async function reserveSlot(
   if (status !== 'failed' && client.random.drawBoolean(25)) {
     await member.call('cancelReservation', {
       params: { id: requireFound(reservationId) },
+      query: {},
     });
   }
 }

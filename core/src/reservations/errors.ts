@@ -39,6 +39,11 @@ export const reservationErrors = {
     en: 'The price has changed. Check the new price.',
     ja: '料金が変更されました。最新の料金をご確認ください。',
   },
+  free_cancellation_ended: {
+    status: 409,
+    en: 'Free cancellation has just ended, so your reservation was kept.',
+    ja: '無料キャンセルの期限を過ぎたため、予約はそのままです。',
+  },
   reservation_started: {
     status: 409,
     en: "This reservation has started and can't be cancelled.",

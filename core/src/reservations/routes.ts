@@ -6,6 +6,7 @@ import {
   idempotencyHeadersSchema,
   idParamsSchema,
   pageQuerySchema,
+  queryBooleanSchema,
   slugParamsSchema,
   type RouteGroup,
 } from '../schema';
@@ -51,6 +52,11 @@ export const reservationRoutes = {
     summary: 'Cancel a reservation',
     roles: ['full'],
     params: idParamsSchema,
+    query: z.object({
+      onlyIfFree: queryBooleanSchema
+        .optional()
+        .describe('Refuse a cancellation that would lose the price'),
+    }),
     response: reservationSchema,
   },
 } as const satisfies RouteGroup;

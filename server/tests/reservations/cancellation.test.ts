@@ -9,8 +9,8 @@ import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
 
-const cancelReservation = (user, { id }) =>
-  user.call('cancelReservation', { params: { id } });
+const cancelReservation = (user, { id }, query) =>
+  user.call('cancelReservation', { params: { id }, query });
 const getLatestChargeStatus = () =>
   server.processor.ledger.summariseCharges().at(-1).status;
 
@@ -39,6 +39,28 @@ test.each([
     );
   }
 );
+
+test('onlyIfFree refunds in full at the deadline', async () => {
+  const { user, window, reservation } = await createBooking(server);
+  await advanceClockTo(server, window.startAt, -3600);
+
+  expect(
+    await cancelReservation(user, reservation, { onlyIfFree: true })
+  ).toMatchObject({ status: 'cancelled', refundYen: 660 });
+});
+
+test('onlyIfFree keeps the reservation after the deadline', async () => {
+  const { user, window, reservation } = await createBooking(server);
+  await advanceClockTo(server, window.startAt, -3599);
+
+  await expect(
+    cancelReservation(user, reservation, { onlyIfFree: true })
+  ).rejects.toMatchObject({ status: 409, code: 'free_cancellation_ended' });
+
+  expect((await user.call('listReservations')).items).toMatchObject([
+    { status: 'booked' },
+  ]);
+});
 
 test('cannot be cancelled from its start', async () => {
   const { user, window, reservation } = await createBooking(server);

@@ -10,6 +10,10 @@ export const reservationHandlers = {
     listReservations(context, caller.userId, query),
   createReservation: ({ caller, headers, body }, context) =>
     bookReservation(context, caller.userId, headers['idempotency-key'], body),
-  cancelReservation: ({ caller, params }, context) =>
-    cancelReservation(context, { id: params.id, userId: caller.userId }),
+  cancelReservation: ({ caller, params, query }, context) =>
+    cancelReservation(
+      context,
+      { id: params.id, userId: caller.userId },
+      query.onlyIfFree
+    ),
 } satisfies HandlerGroup;

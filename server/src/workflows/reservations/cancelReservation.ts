@@ -22,7 +22,8 @@ async function cancelLockedReservation(
   context: ServerContext,
   transaction: Transaction,
   reservation: ReservationRow,
-  now: Date
+  now: Date,
+  onlyIfFree = false
 ): Promise<PaymentRow> {
   const locked = await lockPayment(
     context,
@@ -46,13 +47,17 @@ async function cancelLockedReservation(
   if (reservation.startAt <= now) {
     throw new ApiError('reservation_started');
   }
+  if (onlyIfFree) {
+    throw new ApiError('free_cancellation_ended');
+  }
   await markReservationCancelled(transaction, reservation.id, false);
   return locked.payment;
 }
 
 export async function cancelReservation(
   context: ServerContext,
-  key: { id: string; userId: string }
+  key: { id: string; userId: string },
+  onlyIfFree?: boolean
 ): Promise<Reservation> {
   const { reservation, payment } = await context.store.runTransaction(
     async (transaction) => ({
@@ -60,7 +65,8 @@ export async function cancelReservation(
         context,
         transaction,
         await lockReservation(transaction, key),
-        context.clock.now()
+        context.clock.now(),
+        onlyIfFree
       ),
       reservation: await lockReservation(transaction, key),
     })
