@@ -88,6 +88,7 @@ export const checkout = defineMessages({
       points: '+{{points}} points',
       balance: 'Balance {{balance}}',
       viewReceipt: 'View receipt',
+      viewStatement: 'View statement',
       offline:
         "You're offline. The result appears as soon as you reconnect. Don't pay again.",
     },
@@ -199,6 +200,7 @@ export const checkout = defineMessages({
       points: '+{{points}} ポイント',
       balance: '残高 {{balance}}',
       viewReceipt: '領収書を見る',
+      viewStatement: '利用明細を見る',
       offline:
         'オフラインです。接続が戻りしだい結果を表示します。再度のお支払いは不要です。',
     },

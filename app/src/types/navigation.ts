@@ -22,8 +22,12 @@ export type RootStackParamList = {
   AddCard: { context: PaymentContext } | undefined;
   LinkWallet: undefined;
   MachinePayment: { ticketIds?: string[] } | undefined;
-  /** ticketIds are selected again on Retry. */
-  PaymentResult: { paymentId: string; ticketIds?: string[] };
+  /** Retry restores ticketIds and presetAmountYen. */
+  PaymentResult: {
+    paymentId: string;
+    ticketIds?: string[];
+    presetAmountYen?: number;
+  };
   PointsHistory: undefined;
   Benefits: undefined;
   LotDetail: { lotId: string };

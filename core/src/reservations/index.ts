@@ -1,2 +1,3 @@
+export * from './freeSlots';
 export * from './reservationRules';
 export * from './schemas';

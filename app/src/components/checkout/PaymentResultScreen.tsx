@@ -15,7 +15,7 @@ export function PaymentResultScreen({
   route,
 }: ScreenProps<'PaymentResult'>): ReactNode {
   const { t } = useTranslation();
-  const { paymentId, ticketIds } = route.params;
+  const { paymentId } = route.params;
   const { data: payment, error, refetch } = usePaymentStatus(paymentId);
 
   if (!payment) {
@@ -31,7 +31,7 @@ export function PaymentResultScreen({
   }
 
   const onRetry = (): void =>
-    navigation.dispatch(buildRetryAction(payment, ticketIds));
+    navigation.dispatch(buildRetryAction(payment, route.params));
   const onDone = (): void =>
     payment.context === 'reservation'
       ? navigation.popTo('Reservations')

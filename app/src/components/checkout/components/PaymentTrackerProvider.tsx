@@ -39,13 +39,20 @@ export function PaymentTrackerProvider({
             buildQueryKey('getPayment', { params: { id: payment.id } }, userId),
             payment
           );
-          const openScreen = PAYING_SCREENS.includes(
-            navigationRef.getCurrentRoute()?.name ?? ''
-          )
+          const route = navigationRef.getCurrentRoute();
+          const presetAmountYen =
+            route?.name === 'ShopPayment'
+              ? route.params.presetAmountYen
+              : undefined;
+          const openScreen = PAYING_SCREENS.includes(route?.name ?? '')
             ? StackActions.replace
             : StackActions.push;
           navigationRef.dispatch(
-            openScreen('PaymentResult', { paymentId: payment.id, ticketIds })
+            openScreen('PaymentResult', {
+              paymentId: payment.id,
+              ticketIds,
+              presetAmountYen,
+            })
           );
         }
       ),

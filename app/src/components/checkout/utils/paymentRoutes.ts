@@ -33,13 +33,18 @@ function replaceWith<Name extends ScreenName>(
 /** Returns the action that reopens the screen on which a failed payment started. */
 export function buildRetryAction(
   { channel, context, lotId, shopId, grossYen, purchase, retryQuote }: Payment,
-  ticketIds?: string[]
+  { ticketIds, presetAmountYen }: RootStackParamList['PaymentResult']
 ): StackActionType {
   if (channel === 'machine') {
     return replaceWith('MachinePayment', { ticketIds });
   }
   if (shopId) {
-    return replaceWith('ShopPayment', { shopId, typedAmountYen: grossYen });
+    return replaceWith(
+      'ShopPayment',
+      presetAmountYen === grossYen
+        ? { shopId, presetAmountYen }
+        : { shopId, typedAmountYen: grossYen }
+    );
   }
   return context === 'reservation'
     ? replaceWith('NewReservation', {

@@ -1,6 +1,5 @@
 import { formatInteger, type Payment } from '@komadome/core';
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Check from 'lucide-react-native/icons/check';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
@@ -8,11 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { usePointsSummary } from '../../../../hooks/usePointsSummary';
-import { Banner, Button, ListGroup, ListRow, Screen } from '../../../common';
+import { Button, ListGroup, ListRow, Screen } from '../../../common';
 import { ReminderOffer } from '../../../reminders';
-import { CashierClock } from './CashierClock';
+import { CashierPanel } from './CashierPanel';
 import { ExitDeadlineBanner } from './ExitDeadlineBanner';
 import { PaymentDetails } from './PaymentDetails';
+import { ReservedStall } from './ReservedStall';
 import { ResultHeadline } from './ResultHeadline';
 import { SuccessConfetti } from './SuccessConfetti';
 
@@ -58,7 +58,6 @@ function EarnedPoints({
 
 export function PaidResult({ payment, onDone }: Props): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const navigation = useNavigation();
   const { context, purchase } = payment;
   return (
@@ -77,31 +76,20 @@ export function PaidResult({ payment, onDone }: Props): ReactNode {
         {payment.exitDeadline && (
           <ExitDeadlineBanner exitDeadline={payment.exitDeadline} />
         )}
-        {context === 'shop' && (
-          <CashierClock
-            shopName={formatter.localize(
-              purchase.payeeName,
-              purchase.payeeNameEn
-            )}
-          />
-        )}
-        {context === 'reservation' && purchase.startAt && purchase.endAt && (
-          <Banner
-            icon={CalendarCheck}
-            title={t('checkout.result.yourStall', {
-              stallNo: purchase.stallNo,
-            })}
-            message={formatter.formatDatedTimeRange(
-              purchase.startAt,
-              purchase.endAt
-            )}
-          />
-        )}
+        {context === 'shop' && <CashierPanel payment={payment} />}
+        {context === 'reservation' && <ReservedStall purchase={purchase} />}
         <ReminderOffer payment={payment} />
-        <PaymentDetails payment={payment} />
+        <PaymentDetails
+          payment={payment}
+          isPayeeHidden={context !== 'parking'}
+        />
         {payment.pointsEarned > 0 && <EarnedPoints payment={payment} />}
         <Button
-          label={t('checkout.result.viewReceipt')}
+          label={t(
+            context === 'shop'
+              ? 'checkout.result.viewStatement'
+              : 'checkout.result.viewReceipt'
+          )}
           variant="secondary"
           style={styles.receiptButton}
           onPress={() =>

@@ -5,6 +5,12 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { DetailRow, Panel } from '../../../common';
 import { FeeLineItems } from '../FeeLineItems';
 
+interface Props {
+  payment: Payment;
+  /** For a screen that shows the lot, or the shop and receipt number, in a panel of its own. */
+  isPayeeHidden?: boolean;
+}
+
 export function PaymentDetails({
   payment: {
     context,
@@ -15,44 +21,35 @@ export function PaymentDetails({
     paidAt,
     receiptNo,
   },
-}: {
-  payment: Payment;
-}): ReactNode {
+  isPayeeHidden,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const payeeName = formatter.localize(
     purchase.payeeName,
     purchase.payeeNameEn
   );
+  const isShop = context === 'shop';
   return (
     <Panel>
-      {context === 'shop' ? (
+      {!isPayeeHidden && (
+        <DetailRow
+          label={t(isShop ? 'checkout.result.shop' : 'checkout.result.lot')}
+          value={formatter.formatLotAndStall(payeeName, purchase.stallNo)}
+          isBold
+        />
+      )}
+      {isShop && paidAt && !isPayeeHidden && (
+        <DetailRow label={t('checkout.result.receiptNo')} value={receiptNo} />
+      )}
+      {isShop && paidAt && (
+        <DetailRow
+          label={t('checkout.result.paidAt')}
+          value={formatter.formatDayAndTime(paidAt)}
+        />
+      )}
+      {!isShop && (
         <>
-          <DetailRow
-            label={t('checkout.result.shop')}
-            value={payeeName}
-            isBold
-          />
-          {paidAt && (
-            <DetailRow
-              label={t('checkout.result.receiptNo')}
-              value={receiptNo}
-            />
-          )}
-          {paidAt && (
-            <DetailRow
-              label={t('checkout.result.paidAt')}
-              value={formatter.formatDayAndTime(paidAt)}
-            />
-          )}
-        </>
-      ) : (
-        <>
-          <DetailRow
-            label={t('checkout.result.lot')}
-            value={formatter.formatLotAndStall(payeeName, purchase.stallNo)}
-            isBold
-          />
           <DetailRow
             label={t('checkout.result.parkingFee')}
             value={formatYen(grossYen)}
