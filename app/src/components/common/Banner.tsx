@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { colors, radii, spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -29,6 +30,7 @@ export function Banner({
   tone = 'accent',
   icon: Icon = TONE_ICONS[tone],
 }: Props): ReactNode {
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

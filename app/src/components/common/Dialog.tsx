@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,8 +34,11 @@ export function Dialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  // A native modal would stay above a screen that covers this one.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -48,6 +52,7 @@ export function Dialog({
           onResponderRelease={onClose}
         />
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.dialog,
             {

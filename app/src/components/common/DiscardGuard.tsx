@@ -1,13 +1,8 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackGuard } from '../../hooks/useBackGuard';
 import { ConfirmDialog } from './ConfirmDialog';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Asks before going back from a form with unsaved text. Pass false once it is saved. */
 export function DiscardGuard({
@@ -21,11 +16,7 @@ export function DiscardGuard({
     null
   );
 
-  usePreventRemove(hasUnsavedInput, ({ data: { action } }) =>
-    BACK_ACTION_TYPES.includes(action.type)
-      ? setBlockedAction(action)
-      : navigation.dispatch(action)
-  );
+  useBackGuard(hasUnsavedInput, setBlockedAction);
 
   return (
     blockedAction && (

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -7,8 +8,13 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, fonts, radii, spacing, typography } from '../../theme';
 import { AppText } from './AppText';
+
+/** Android draws the selection as an opaque highlight behind the white text. */
+const SELECTION_COLOR =
+  Platform.OS === 'android' ? colors.accentDeep : colors.accent;
 
 /** There is no maxLength, because it breaks Japanese composition on iOS. The schema limits the length. */
 export interface TextFieldProps extends Omit<
@@ -40,6 +46,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorText);
   return (
     <View style={[styles.field, style]}>
       <AppText variant="small" color="textSecondary" isBold aria-hidden>
@@ -55,7 +62,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
+          selectionColor={SELECTION_COLOR}
+          selectionHandleColor={colors.accent}
+          cursorColor={colors.accent}
           keyboardAppearance="dark"
           autoCorrect={false}
           maxFontSizeMultiplier={isProminent ? 1.2 : 2}
