@@ -1,0 +1,103 @@
+import {
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { colors } from '../../../theme';
+import type { WebPageSource, WebPageViewProps } from '../../NativeViews';
+
+/** Only iOS asks about an html source's own document and about the pages in frames. Neither is a navigation. */
+function isPageContent(
+  source: WebPageSource,
+  { url, isTopFrame }: { url: string; isTopFrame?: boolean }
+): boolean {
+  if (isTopFrame === false) {
+    return /^(https?|about):/i.test(url);
+  }
+  return (
+    'html' in source &&
+    [source.baseUrl, `${source.baseUrl}/`, 'about:blank'].includes(url)
+  );
+}
+
+function renderLoadingIndicator(): ReactElement {
+  return (
+    <ActivityIndicator
+      size="large"
+      color={colors.accent}
+      style={[StyleSheet.absoluteFill, styles.loading]}
+    />
+  );
+}
+
+export function NativeWebPageView({
+  source,
+  label,
+  ref,
+  onMessage,
+  shouldLoadUrl,
+  onLoadError,
+}: WebPageViewProps): ReactNode {
+  const webViewRef = useRef<WebView>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      // WebView.postMessage dispatches on document on Android and on window on iOS.
+      postMessage: (data) =>
+        webViewRef.current?.injectJavaScript(
+          `window.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}));`
+        ),
+    }),
+    []
+  );
+
+  /** Loads a new window's URL in this view, as iOS does by itself. */
+  function loadWindowUrl(url: string): void {
+    if (shouldLoadUrl(url)) {
+      webViewRef.current?.injectJavaScript(
+        `window.location.assign(${JSON.stringify(url)});`
+      );
+    }
+  }
+
+  return (
+    <WebView
+      ref={webViewRef}
+      source={source}
+      accessibilityLabel={label}
+      // The library opens any URL outside this list in another app without asking.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={(request) =>
+        isPageContent(source, request) || shouldLoadUrl(request.url)
+      }
+      onOpenWindow={
+        Platform.OS === 'android'
+          ? ({ nativeEvent }) => loadWindowUrl(nativeEvent.targetUrl)
+          : undefined
+      }
+      onMessage={
+        onMessage && (({ nativeEvent }) => onMessage(nativeEvent.data))
+      }
+      onError={(event) => {
+        // Suppresses the library's untranslated error view.
+        event.preventDefault();
+        onLoadError();
+      }}
+      onHttpError={({ nativeEvent }) =>
+        nativeEvent.statusCode >= 500 && onLoadError()
+      }
+      onContentProcessDidTerminate={() => onLoadError()}
+      onRenderProcessGone={() => onLoadError()}
+      allowsLinkPreview={false}
+      startInLoadingState
+      renderLoading={renderLoadingIndicator}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { backgroundColor: colors.background },
+});
