@@ -7,20 +7,11 @@ import {
 import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { colors } from '../../../theme';
-import type { WebPageSource, WebPageViewProps } from '../../NativeViews';
+import type { WebPageViewProps } from '../../NativeViews';
 
-/** Only iOS asks about an html source's own document and about the pages in frames. Neither is a navigation. */
-function isPageContent(
-  source: WebPageSource,
-  { url, isTopFrame }: { url: string; isTopFrame?: boolean }
-): boolean {
-  if (isTopFrame === false) {
-    return /^(https?|about):/i.test(url);
-  }
-  return (
-    'html' in source &&
-    [source.baseUrl, `${source.baseUrl}/`, 'about:blank'].includes(url)
-  );
+/** Only iOS asks about the web pages in frames, such as a 3-D Secure challenge. */
+function isFramedPage(request: { url: string; isTopFrame?: boolean }): boolean {
+  return request.isTopFrame === false && /^(https?|about):/i.test(request.url);
 }
 
 function renderLoadingIndicator(): ReactElement {
@@ -71,7 +62,7 @@ export function NativeWebPageView({
       // The library opens any URL outside this list in another app without asking.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={(request) =>
-        isPageContent(source, request) || shouldLoadUrl(request.url)
+        isFramedPage(request) || shouldLoadUrl(request.url)
       }
       onOpenWindow={
         Platform.OS === 'android'
