@@ -18,12 +18,7 @@ export function WelcomeScreen({
       )}
       <View style={styles.brand}>
         <Logo size={104} />
-        <AppText
-          role="heading"
-          variant="display"
-
-          style={styles.name}
-        >
+        <AppText role="heading" variant="display" style={styles.name}>
           Komadome
         </AppText>
         <AppText color="textSecondary" isCentered>

@@ -29,22 +29,25 @@ export function useMethodRegistration<Input>(
 ): RegistrationFlow<Input> {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const [isActionPageOpen, setIsActionPageOpen] = useState(false);
+  // 'checking' lasts from the close of the action page until the server has been asked for the outcome.
+  const [pageState, setPageState] = useState<'open' | 'checking' | 'closed'>(
+    'closed'
+  );
   const start = useMutation({
     mutationFn: register,
-    onSuccess: () => setIsActionPageOpen(true),
+    onSuccess: () => setPageState('open'),
   });
   const poll = useApiQuery(
     'getMethodRegistration',
     { params: { id: start.data?.id ?? '' } },
     {
-      enabled: ({ state }) => isUnfinished(state.data ?? start.data),
+      initialData: start.data,
+      enabled: ({ state }) => isUnfinished(state.data),
       refetchInterval: POLL_INTERVAL_MS,
     }
   );
-  const registration = poll.data ?? start.data;
+  const registration = poll.data;
   const hasSucceeded = registration?.status === 'succeeded';
-  const [isAbandoned, setIsAbandoned] = useState(false);
 
   useEffect(() => {
     if (hasSucceeded) {
@@ -55,28 +58,27 @@ export function useMethodRegistration<Input>(
   }, [hasSucceeded, queryClient, navigation]);
 
   const isWaiting = isUnfinished(registration);
+  const isAbandoned =
+    pageState === 'closed' && registration?.status === 'authorising';
+  // Polling continues after an interruption, because a wallet app can still approve the link.
+  const interruption = isWaiting
+    ? (poll.error ?? (isAbandoned ? 'registration_cancelled' : null))
+    : null;
   return {
-    startRegistration(input) {
-      setIsAbandoned(false);
-      start.mutate(input);
-    },
+    startRegistration: start.mutate,
     input: start.variables,
-    isBusy: start.isPending || hasSucceeded || (isWaiting && !isAbandoned),
+    isBusy: start.isPending || hasSucceeded || (isWaiting && !interruption),
     hasSucceeded,
-    error:
-      start.error ??
-      registration?.failureCode ??
-      (isWaiting && isAbandoned
-        ? (poll.error ?? 'registration_cancelled')
-        : null),
-    actionUrl: isActionPageOpen
-      ? (registration?.nextAction?.url ?? null)
-      : null,
+    error: start.error ?? registration?.failureCode ?? interruption,
+    actionUrl:
+      pageState === 'open' ? (registration?.nextAction?.url ?? null) : null,
     closeActionPage() {
-      setIsActionPageOpen(false);
+      setPageState('checking');
       void poll
         .refetch()
-        .then(({ data }) => setIsAbandoned(data?.status !== 'pending'));
+        .then(() =>
+          setPageState((state) => (state === 'checking' ? 'closed' : state))
+        );
     },
   };
 }

@@ -42,11 +42,12 @@ export function formatCardNumberInput(input: string): string {
   );
 }
 
-/** Formats as MM/YY. It completes a one-digit month, and shortens the four-digit year of a pasted date. */
+/** Formats as MM/YY. It completes a one-digit month, and shortens a pasted four-digit year, before or after the month. */
 export function formatExpiryInput(input: string): string {
   const text = input
     .normalize('NFKC')
     .trim()
+    .replace(/^(20\d{2})\D+(\d{1,2})\D*$/, '$2/$1')
     .replace(/^([2-9]|1(?=\D))/, '0$1')
     .replace(/^(\d{2})\D*20(?=\d)/, '$1');
   return applyDigitMask(text, '99/99');
