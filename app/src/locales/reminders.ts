@@ -29,8 +29,8 @@ export const reminders = defineMessages({
       body: '{{location}}: if you are still parked, pay before then to avoid the rise.',
     },
     freeCancellation: {
-      label: 'Free cancellation ending',
-      description: "{{minutes}} min before a reservation can't be refunded",
+      label: 'Free cancellation',
+      description: '{{minutes}} min before it ends for a reservation',
       offer: 'Remind me before free cancellation ends',
       title: 'Free cancellation ends at {{time}}',
       body: '{{location}}, {{period}}. Cancel before then for a full refund.',

@@ -24,7 +24,7 @@ export const settings = defineMessages({
       otherDevices: 'Changing your number signs you out on other devices.',
       unchanged: 'This is already your number.',
       changed: 'Your number has been changed',
-      changedMessage: 'From now on, sign in with {{phone}}.',
+      changedMessage: 'From now on, sign in with\n{{phone}}.',
     },
     permissions: {
       title: 'Location and camera',
@@ -76,7 +76,7 @@ export const settings = defineMessages({
       title: 'Delete account',
       action: 'Delete account',
       warning: "Deleting your account can't be undone.",
-      viewPayment: 'View pending payment',
+      pendingPayment: 'Pending payment',
       lost: 'What you lose',
       points: 'Your points: {{points}}',
       pointsDetail: 'Your member card and tickets go too.',
@@ -90,10 +90,10 @@ export const settings = defineMessages({
       records: 'Payment records and receipts',
       recordsDetail:
         "Tax law requires them. You won't be able to open them, so export the receipts you need first.",
-      confirmTitle: 'Delete your account for good?',
+      confirmTitle: 'Delete your account?',
       confirmMessage:
         'You will be signed out on every device. Signing up again with the same number starts an empty account.',
-      confirm: 'Delete for good',
+      confirm: 'Delete permanently',
       keep: 'Keep my account',
     },
   },
@@ -124,7 +124,7 @@ export const settings = defineMessages({
       otherDevices: '電話番号を変更すると、ほかの端末ではログアウトされます。',
       unchanged: '現在ご登録の番号と同じです。',
       changed: '電話番号を変更しました',
-      changedMessage: '次回から {{phone}} でログインしてください。',
+      changedMessage: '次回からのログイン番号\n{{phone}}',
     },
     permissions: {
       title: '位置情報とカメラ',
@@ -173,7 +173,7 @@ export const settings = defineMessages({
       title: '退会（アカウント削除）',
       action: '退会手続きへ進む',
       warning: '退会すると、元に戻すことはできません。',
-      viewPayment: '処理中のお支払いを確認',
+      pendingPayment: '処理中のお支払い',
       lost: '失われるもの',
       points: '保有ポイント {{points}}',
       pointsDetail: '会員証と駐車サービス券も失効します。',

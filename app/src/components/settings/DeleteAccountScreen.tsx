@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAuth } from '../../providers/AuthProvider';
 import { useServices } from '../../providers/ServicesContext';
-import type { ScreenProps } from '../../types/navigation';
 import {
   Banner,
   Button,
@@ -13,11 +12,10 @@ import {
   Screen,
 } from '../common';
 import { DeletionConsequences } from './components/DeletionConsequences';
+import { PendingPaymentRow } from './components/PendingPaymentRow';
 import { useDeletionPreview } from './hooks/useDeletionPreview';
 
-export function DeleteAccountScreen({
-  navigation,
-}: ScreenProps<'DeleteAccount'>): ReactNode {
+export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { apiClient } = useServices();
@@ -57,15 +55,7 @@ export function DeleteAccountScreen({
           <>
             <Banner tone="warning" message={t('settings.deletion.warning')} />
             {unfinishedPayment && (
-              <Button
-                label={t('settings.deletion.viewPayment')}
-                variant="secondary"
-                onPress={() =>
-                  navigation.navigate('PaymentResult', {
-                    paymentId: unfinishedPayment.id,
-                  })
-                }
-              />
+              <PendingPaymentRow payment={unfinishedPayment} />
             )}
             <DeletionConsequences preview={data} />
           </>

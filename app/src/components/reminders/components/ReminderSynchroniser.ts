@@ -24,7 +24,7 @@ export function ReminderSynchroniser(): null {
     [apiClient]
   );
 
-  // clockOffsetMs is unknown until the server responds, so an offline launch keeps the previous schedule until the user changes it.
+  // The cached lists can be older than the device's schedule, so an offline launch keeps that schedule until the user changes it.
   const canReplace =
     permission.state && (hasServerResponded || hasChangedSinceLaunch || !user);
   const reminders = permission.isGranted ? plannedReminders : [];
