@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { AppText } from './AppText';
+import { AppText, MaxTextScaleContext } from './AppText';
 
 interface Props {
   title: string;
@@ -14,7 +14,7 @@ export function TabHeader({ title, trailing }: Props): ReactNode {
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
         {title}
       </AppText>
-      {trailing}
+      <MaxTextScaleContext value={1.2}>{trailing}</MaxTextScaleContext>
     </View>
   );
 }
