@@ -10,11 +10,11 @@ export const home = defineMessages({
     },
     idle: {
       title: 'Parked? Pay from here',
-      message: 'Watch your fee and pay without queuing at the machine.',
+      message: 'No coins, no queue at the machine.',
       enterStall: 'Enter stall number',
       findParking: 'Find parking',
     },
-    offline: "You're offline. Fees shown here may be out of date.",
+    offline: "You're offline. Fees may be out of date.",
     refreshFailed: "Couldn't update your parking. We keep trying.",
     paying: 'A payment for this stall is in progress.',
     viewPayment: 'View payment',
@@ -38,7 +38,7 @@ export const home = defineMessages({
     },
     idle: {
       title: '駐車したら、スマホで精算',
-      message: '料金をいつでも確認でき、精算機に並ばず支払えます。',
+      message: '精算機に並ばず、その場で支払えます。',
       enterStall: '車室番号を入力',
       findParking: '駐車場を探す',
     },

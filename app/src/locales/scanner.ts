@@ -41,7 +41,7 @@ export const scanner = defineMessages({
     viewfinder: 'カメラの映像',
     instructions: {
       light: '車室のQRコードを枠に合わせてください',
-      full: '車室・サービス券・お店のQRコードを枠に合わせてください',
+      full: '車室・サービス券・お店のQRコードを\n枠に合わせてください',
     },
     typeStall: '車室番号を手入力',
     useCamera: 'カメラで読み取る',
@@ -53,9 +53,9 @@ export const scanner = defineMessages({
           'カメラはQRコードの読み取りにのみ使用します。画像の保存や送信は行いません。',
       },
       denied: {
-        title: 'カメラが許可されていません',
+        title: 'カメラの許可が必要です',
         message:
-          'QRコードを読み取るには、設定でカメラを許可してください。下の欄に番号を入力することもできます。',
+          'QRコードを読み取るには、設定でカメラを許可してください。下の欄に手入力もできます。',
       },
       unavailable: {
         title: 'カメラを使用できません',

@@ -35,7 +35,7 @@ export const tickets = defineMessages({
         "Choose this ticket when you pay in the app, or hold it up to the machine's reader.",
     },
     add: {
-      instruction: "Scan the ticket's QR code, or type its code",
+      instruction: 'Scan the ticket, or type its code',
       question: 'Add this ticket?',
       claimRule: 'A ticket can be added to only one account.',
       label: 'Ticket code',

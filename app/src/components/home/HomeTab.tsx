@@ -72,6 +72,16 @@ export function HomeTab(): ReactNode {
         !isFirstLoad && <IdlePanel nearestLot={nearby.lots?.[0]} />
       )}
       <Shortcuts isFullMember={isFullMember} />
+      {isFullMember && (
+        <ListGroup>
+          <ListRow
+            icon={Store}
+            title={t('home.shop.title')}
+            subtitle={t('home.shop.hint')}
+            onPress={() => navigation.navigate('ScanCode')}
+          />
+        </ListGroup>
+      )}
       {otherSessions.length > 0 && (
         <Section title={t('home.otherSessions')}>
           {otherSessions.map((session) => (
@@ -87,16 +97,6 @@ export function HomeTab(): ReactNode {
           }
         />
       </Section>
-      {isFullMember && (
-        <ListGroup>
-          <ListRow
-            icon={Store}
-            title={t('home.shop.title')}
-            subtitle={t('home.shop.hint')}
-            onPress={() => navigation.navigate('ScanCode')}
-          />
-        </ListGroup>
-      )}
     </Screen>
   );
 }

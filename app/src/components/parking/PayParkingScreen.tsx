@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { hasErrorCode } from '../../services/RequestError';
 import type { ScreenProps } from '../../types/navigation';
+import { MethodSection } from '../checkout';
 import { Banner, ErrorState, LoadingState, Screen } from '../common';
 import { FeeBreakdown } from './components/FeeBreakdown';
-import { MethodSection } from './components/MethodSection';
+import { LocationAccessButton } from './components/LocationAccessButton';
 import { PayFooter } from './components/PayFooter';
 import { QuotePanel } from './components/QuotePanel';
 import { RangeRefusal } from './components/RangeRefusal';
@@ -74,7 +75,12 @@ export function PayParkingScreen({
   return (
     <Screen
       title={t('parking.title')}
-      footer={<PayFooter quote={quote} checkout={checkout} />}
+      footer={
+        <>
+          <PayFooter quote={quote} checkout={checkout} />
+          <LocationAccessButton range={checkout.range} />
+        </>
+      }
     >
       <QuotePanel lot={lot} quote={quote} checkout={checkout} />
       {checkout.session?.isFollowOn && (
@@ -84,9 +90,8 @@ export function PayParkingScreen({
         <TicketSection quote={quote} selection={tickets} />
       )}
       <MethodSection
-        lot={lot}
-        netYen={checkout.netYen}
         selection={checkout.methods}
+        earnsPoints={lot.earnsPoints}
       />
       <FeeBreakdown fee={quote} discountYen={checkout.discountYen} />
     </Screen>

@@ -7,13 +7,16 @@ import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../types/navigation';
 import {
+  AppText,
   ErrorState,
   ListGroup,
   ListRow,
   LoadingState,
+  Panel,
   Screen,
 } from '../common';
 import { InaccuracyNote } from './components/InaccuracyNote';
+import { LotIllustration } from './components/LotIllustration';
 import { StallForm } from './components/StallForm';
 
 export function StallEntryScreen({
@@ -58,6 +61,12 @@ export function StallEntryScreen({
           </ListGroup>
           {position && isPositionInaccurate(position) && <InaccuracyNote />}
           {stallField}
+          <Panel>
+            <LotIllustration />
+            <AppText variant="small" color="textSecondary" isCentered>
+              {t('parking.stall.guide')}
+            </AppText>
+          </Panel>
         </>
       )}
     </StallForm>

@@ -3,6 +3,7 @@ import { PayParkingScreen } from './PayParkingScreen';
 import { StallEntryScreen } from './StallEntryScreen';
 
 export { LiveFeePanel } from './components/LiveFeePanel';
+export { LotIllustration } from './components/LotIllustration';
 export { NearbyLotList } from './components/NearbyLotList';
 export { NearbyStallEntry } from './components/NearbyStallEntry';
 export { useNearbyLots } from './hooks/useNearbyLots';

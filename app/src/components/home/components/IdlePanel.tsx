@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { spacing } from '../../../theme';
 import { AppText, Button, Panel } from '../../common';
-import { LotIllustration } from './LotIllustration';
+import { LotIllustration } from '../../parking';
 
 interface Props {
   nearestLot: Lot | undefined;

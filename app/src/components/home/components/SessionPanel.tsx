@@ -1,4 +1,4 @@
-import type { ParkingSession } from '@komadome/core';
+import type { TrackedSession } from '@komadome/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { DismissButton } from './DismissButton';
 import { PaymentInProgress } from './PaymentInProgress';
 
 interface Props {
-  session: ParkingSession;
+  session: TrackedSession;
 }
 
 function SessionAction({

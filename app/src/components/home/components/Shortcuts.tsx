@@ -9,11 +9,12 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme';
 import { AppText, Touchable } from '../../common';
 
-const COMMON_SHORTCUTS = [
+const LIGHT_USER_SHORTCUTS = [
   ['MachinePayment', QrCode],
   ['ScanCode', ScanLine],
 ] as const;
 const MEMBER_SHORTCUTS = [
+  ...LIGHT_USER_SHORTCUTS,
   ['Tickets', Ticket],
   ['Reservations', CalendarClock],
 ] as const;
@@ -22,30 +23,25 @@ interface Props {
   isFullMember: boolean;
 }
 
-/** Tiles come in pairs, so that large text wraps them into two rows of two. */
+/** Tiles have equal widths, and wrap when large text no longer fits them. */
 export function Shortcuts({ isFullMember }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const pairs = isFullMember
-    ? [COMMON_SHORTCUTS, MEMBER_SHORTCUTS]
-    : [COMMON_SHORTCUTS];
+  const shortcuts = isFullMember ? MEMBER_SHORTCUTS : LIGHT_USER_SHORTCUTS;
 
   return (
     <View style={styles.grid}>
-      {pairs.map((pair, index) => (
-        <View key={index} style={styles.pair}>
-          {pair.map(([screenName, Icon]) => (
-            <Touchable
-              key={screenName}
-              onPress={() => navigation.navigate(screenName)}
-              style={styles.tile}
-            >
-              <Icon size={26} color={colors.accent} />
-              <AppText variant="caption" isBold isCentered>
-                {t(`home.shortcuts.${screenName}`)}
-              </AppText>
-            </Touchable>
-          ))}
+      {shortcuts.map(([screenName, Icon]) => (
+        <View key={screenName} style={styles.cell}>
+          <Touchable
+            onPress={() => navigation.navigate(screenName)}
+            style={styles.tile}
+          >
+            <Icon size={26} color={colors.accent} />
+            <AppText variant="caption" isBold isCentered>
+              {t(`home.shortcuts.${screenName}`)}
+            </AppText>
+          </Touchable>
         </View>
       ))}
     </View>
@@ -53,13 +49,11 @@ export function Shortcuts({ isFullMember }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pair: { flexDirection: 'row', flexGrow: 1, gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { flexGrow: 1, minWidth: '24.9%', padding: spacing.xs },
   tile: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.sm,
-    minWidth: 64,
     paddingVertical: spacing.panel,
     borderRadius: radii.panel,
     backgroundColor: colors.surface,

@@ -1,32 +1,21 @@
-import {
-  formatYen,
-  SECOND_MS,
-  toEpochMs,
-  type ParkingSession,
-} from '@komadome/core';
+import { formatYen, type TrackedSession } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { useTickingTime } from '../../../hooks/useServerTime';
 import { spacing } from '../../../theme';
-import { AmountPanel, ProgressBar } from '../../common';
+import { AmountPanel, AppText, ProgressBar } from '../../common';
 import { useLiveFee } from '../hooks/useLiveFee';
-import { calculateIncreaseProgress } from '../utils/calculateIncreaseProgress';
-import { FeeIncreaseText } from './FeeIncreaseText';
-
-const TICK_INTERVAL_MS = 5 * SECOND_MS;
 
 interface Props {
-  session: ParkingSession;
+  session: TrackedSession;
   children?: ReactNode;
 }
 
 function getLabelKey({
   status,
   isFollowOn,
-}: ParkingSession): 'paying' | 'paid' | 'overstay' | 'accruing' {
+}: TrackedSession): 'paying' | 'paid' | 'overstay' | 'accruing' {
   if (status === 'paying' || status === 'paid') {
     return status;
   }
@@ -37,10 +26,7 @@ function getLabelKey({
 export function LiveFeePanel({ session, children }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { feeYen, nextIncrease } = useLiveFee(session);
-  const nowMs = useTickingTime(
-    useIsScreenActive() ? TICK_INTERVAL_MS : Infinity
-  );
+  const { feeYen, nextIncrease, progress, elapsedMs } = useLiveFee(session);
 
   return (
     <AmountPanel
@@ -54,15 +40,18 @@ export function LiveFeePanel({ session, children }: Props): ReactNode {
         t('parking.session.since', {
           time: formatter.formatTime(session.entryAt),
         }),
-        formatter.formatDuration(nowMs - toEpochMs(session.entryAt))
+        formatter.formatDuration(elapsedMs)
       )}
     >
       {nextIncrease && (
         <View style={styles.block}>
-          <ProgressBar
-            fraction={calculateIncreaseProgress(session, nextIncrease, nowMs)}
-          />
-          <FeeIncreaseText increase={nextIncrease} />
+          <ProgressBar fraction={progress} />
+          <AppText variant="small" color="warning" isCentered>
+            {t('parking.session.nextIncrease', {
+              amount: formatYen(nextIncrease.feeYen),
+              time: formatter.formatTime(nextIncrease.at),
+            })}
+          </AppText>
         </View>
       )}
       {children ? <View style={styles.block}>{children}</View> : null}

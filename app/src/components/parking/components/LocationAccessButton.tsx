@@ -1,19 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Permission } from '../../../hooks/usePermission';
 import { Button } from '../../common';
+import type { PaymentRange } from '../hooks/usePaymentRange';
 
 interface Props {
-  permission: Permission;
+  range: PaymentRange;
 }
 
-export function LocationAccessButton({ permission }: Props): ReactNode {
+/** Renders nothing unless the location permission keeps the user from paying. */
+export function LocationAccessButton({
+  range: { missingPermission },
+}: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Button
-      label={t('common.turnOnLocation')}
-      variant="secondary"
-      onPress={permission.requestAccess}
-    />
+    missingPermission && (
+      <Button
+        label={t(
+          missingPermission.state === 'approximate'
+            ? 'parking.inaccurate.usePrecise'
+            : 'common.turnOnLocation'
+        )}
+        variant="link"
+        onPress={missingPermission.requestAccess}
+      />
+    )
   );
 }

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useCountdown } from '../../../hooks/useServerTime';
+import { PayButton } from '../../checkout';
 import { AppText, Banner, Button, ErrorBanner } from '../../common';
 import type { ParkingCheckout } from '../hooks/useParkingCheckout';
-import { LocationAccessButton } from './LocationAccessButton';
 
 interface Props {
   quote: Quote;
@@ -26,22 +26,7 @@ function PriceHoldCountdown({ quote }: Pick<Props, 'quote'>): ReactNode {
 export function PayFooter({ quote, checkout }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { range, netYen, forfeitedYen, previousQuote, methods } = checkout;
-
-  function findDisabledReason(): string | null {
-    if (checkout.session?.status === 'paying') {
-      return formatter.formatError('payment_in_progress');
-    }
-    const needsMethod = netYen > 0 && !methods.method;
-    return (
-      range.disabledReason ??
-      (needsMethod ? t('parking.pay.methodNeeded') : null)
-    );
-  }
-
-  const locationButton = range.missingPermission && (
-    <LocationAccessButton permission={range.missingPermission} />
-  );
+  const { range, forfeitedYen, previousQuote, methods } = checkout;
 
   if (checkout.isExpired && !checkout.isSubmitting) {
     return (
@@ -51,9 +36,7 @@ export function PayFooter({ quote, checkout }: Props): ReactNode {
           title={t('parking.pay.holdEnded')}
           message={formatter.formatError(checkout.error ?? 'quote_expired')}
         />
-        {locationButton}
         <Button
-          key="renewal"
           label={t('parking.pay.renew')}
           needsConnection
           disabledReason={range.disabledReason}
@@ -86,17 +69,14 @@ export function PayFooter({ quote, checkout }: Props): ReactNode {
           })}
         />
       )}
-      {locationButton ?? <PriceHoldCountdown quote={quote} />}
-      <Button
-        // A press that began under an earlier quote must not pay this one.
-        key={quote.quoteVersion}
-        label={
-          netYen > 0
-            ? t('parking.pay.submit', { amount: formatYen(netYen) })
-            : t('parking.pay.submitFree')
+      <PriceHoldCountdown quote={quote} />
+      <PayButton
+        selection={methods}
+        disabledReason={
+          checkout.session?.status === 'paying'
+            ? formatter.formatError('payment_in_progress')
+            : range.disabledReason
         }
-        needsConnection
-        disabledReason={checkout.isSubmitting ? null : findDisabledReason()}
         isLoading={checkout.isSubmitting}
         onPress={() => checkout.submitPayment(quote)}
       />

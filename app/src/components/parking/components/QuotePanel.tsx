@@ -9,33 +9,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { AmountPanel, AppText } from '../../common';
-import { useLiveFee } from '../hooks/useLiveFee';
 import type { ParkingCheckout } from '../hooks/useParkingCheckout';
-import { FeeIncreaseText } from './FeeIncreaseText';
 
 interface Props {
   lot: Lot;
   quote: Quote;
   checkout: ParkingCheckout;
-}
-
-/** Shows the next increase, or that the quote holds a price which the fee has already passed. */
-function FeeForecast({
-  quote,
-  session,
-}: {
-  quote: Quote;
-  session: ParkingSession;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { feeYen, nextIncrease } = useLiveFee(session);
-  return feeYen > quote.feeYen ? (
-    <AppText variant="small" color="warning" isCentered>
-      {t('parking.pay.increaseAfterHold', { amount: formatYen(feeYen) })}
-    </AppText>
-  ) : (
-    nextIncrease && <FeeIncreaseText increase={nextIncrease} />
-  );
 }
 
 export function QuotePanel({
@@ -45,6 +24,24 @@ export function QuotePanel({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+
+  function describeIncrease({
+    feeYen,
+    nextIncrease,
+  }: ParkingSession): string | null {
+    if (feeYen > quote.feeYen) {
+      return t('parking.pay.increaseAfterHold', { amount: formatYen(feeYen) });
+    }
+    return (
+      nextIncrease &&
+      t('parking.pay.nextIncrease', {
+        amount: formatYen(nextIncrease.feeYen),
+        time: formatter.formatTime(nextIncrease.at),
+      })
+    );
+  }
+
+  const increaseText = session && !isExpired && describeIncrease(session);
   return (
     <AmountPanel
       label={t('parking.pay.toPay')}
@@ -70,7 +67,11 @@ export function QuotePanel({
           })}
         </AppText>
       )}
-      {session && !isExpired && <FeeForecast quote={quote} session={session} />}
+      {increaseText ? (
+        <AppText variant="caption" color="warning" isCentered>
+          {increaseText}
+        </AppText>
+      ) : null}
     </AmountPanel>
   );
 }

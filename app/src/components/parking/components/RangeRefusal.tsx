@@ -24,14 +24,12 @@ export function RangeRefusal({
       title={t('parking.title')}
       footer={
         <>
-          {range.missingPermission && (
-            <LocationAccessButton permission={range.missingPermission} />
-          )}
           <Button
             label={t('parking.session.payNow')}
             disabledReason={range.disabledReason}
             onPress={requestQuote}
           />
+          <LocationAccessButton range={range} />
         </>
       }
     >

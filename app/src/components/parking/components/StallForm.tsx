@@ -43,9 +43,6 @@ export function StallForm({
       footer={
         <>
           <ErrorBanner error={form.error} />
-          {range.missingPermission && (
-            <LocationAccessButton permission={range.missingPermission} />
-          )}
           <Button
             label={t('parking.stall.submit')}
             needsConnection
@@ -55,6 +52,7 @@ export function StallForm({
             isLoading={form.isPending}
             onPress={form.submitStall}
           />
+          <LocationAccessButton range={range} />
         </>
       }
     >

@@ -1,23 +1,25 @@
-import type { ParkingSession } from '@komadome/core';
-import { useEffect } from 'react';
-import { useInvalidateRoutes } from '../../../hooks/useApiQuery';
-import { useHasPassed } from '../../../hooks/useServerTime';
+import { SECOND_MS, toEpochMs, type TrackedSession } from '@komadome/core';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { projectFee, type ProjectedFee } from '../utils/projectFee';
 
-/** Applies nextIncrease at its exact time, also offline, and requests the increase that follows it. */
-export function useLiveFee({
-  feeYen,
-  nextIncrease,
-}: ParkingSession): Pick<ParkingSession, 'feeYen' | 'nextIncrease'> {
-  const invalidateRoutes = useInvalidateRoutes();
-  const hasIncreased = useHasPassed(nextIncrease?.at ?? null);
+const TICK_INTERVAL_MS = 5 * SECOND_MS;
 
-  useEffect(() => {
-    if (hasIncreased) {
-      invalidateRoutes('listSessions', 'getSession');
+/** Renders at each tick and at the exact time of each increase, while the screen is active. */
+export function useLiveFee(
+  session: TrackedSession
+): ProjectedFee & { elapsedMs: number } {
+  const isActive = useIsScreenActive();
+  const entryMs = toEpochMs(session.entryAt);
+  const nowMs = useServerTime((timeMs) => {
+    if (!isActive) {
+      return Infinity;
     }
-  }, [hasIncreased, invalidateRoutes]);
-
-  return nextIncrease && hasIncreased
-    ? { feeYen: nextIncrease.feeYen, nextIncrease: null }
-    : { feeYen, nextIncrease };
+    const { nextIncrease } = projectFee(session, timeMs);
+    return Math.min(
+      TICK_INTERVAL_MS - ((timeMs - entryMs) % TICK_INTERVAL_MS),
+      nextIncrease ? toEpochMs(nextIncrease.at) - timeMs : Infinity
+    );
+  });
+  return { ...projectFee(session, nowMs), elapsedMs: nowMs - entryMs };
 }

@@ -1,9 +1,9 @@
 import {
   calculateTicketDiscount,
   type Lot,
-  type ParkingSession,
   type Quote,
   type TicketDiscount,
+  type TrackedSession,
 } from '@komadome/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '../../../hooks/useApiQuery';
@@ -28,7 +28,7 @@ export interface ParkingCheckout extends QuoteState, TicketDiscount {
   lotQuery: UseQueryResult<Lot>;
   range: PaymentRange;
   /** Gives the fee so far to a light user who is too far away for a quote. */
-  trackedSession: ParkingSession | undefined;
+  trackedSession: TrackedSession | undefined;
   tickets: TicketSelection;
   methods: MethodSelection;
   netYen: number;
@@ -61,7 +61,7 @@ export function useParkingCheckout(
   const tickets = useTicketSelection(params.ticketIds);
   const discount = calculateTicketDiscount(tickets.selectedTickets, fee);
   const netYen = fee.feeYen - discount.discountYen;
-  const methods = useMethodSelection('parking', netYen || null);
+  const methods = useMethodSelection('parking', netYen);
 
   return {
     ...quoteState,

@@ -16,7 +16,7 @@ export interface PaymentRange {
   isInaccurate: boolean;
   /** Why a light user cannot pay at the lot from here. */
   disabledReason: string | null;
-  /** The location permission, when its absence is the reason. */
+  /** The location permission, when disabledReason is set and precise location is not granted. */
   missingPermission: Permission | null;
 }
 
@@ -38,6 +38,8 @@ export function usePaymentRange(
         ? t('common.locating')
         : formatter.formatError(errorCode)),
     missingPermission:
-      errorCode && status === 'notPermitted' ? permission : null,
+      errorCode && permission.state && permission.state !== 'granted'
+        ? permission
+        : null,
   };
 }

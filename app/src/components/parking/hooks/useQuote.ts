@@ -1,4 +1,5 @@
 import {
+  findSessionError,
   type ErrorCode,
   type ParkingSession,
   type Position,
@@ -12,7 +13,6 @@ import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useHasPassed } from '../../../hooks/useServerTime';
 import { useServices } from '../../../providers/ServicesContext';
 import type { RootStackParamList } from '../../../types/navigation';
-import { findSessionError } from '../utils/findSessionError';
 import { SESSION_POLL_INTERVAL_MS } from './useTrackedSessions';
 
 export interface QuoteState {
@@ -66,7 +66,9 @@ export function useQuote(
     },
   });
 
-  const isDue = isActive && canRequest && (!quote || isExpired);
+  const sessionErrorCode = session ? findSessionError(session) : null;
+  const isDue =
+    isActive && canRequest && !sessionErrorCode && (!quote || isExpired);
   const requestDueQuote = useEffectEvent(() => !isPending && mutate());
   // isOnline repeats a failed request when the connection returns.
   useEffect(() => {
@@ -80,7 +82,7 @@ export function useQuote(
     previousQuote,
     isExpired,
     session,
-    sessionErrorCode: session ? findSessionError(session) : null,
+    sessionErrorCode,
     error,
     requestQuote: mutate,
   };

@@ -1,4 +1,4 @@
-import { SECOND_MS, type Page, type ParkingSession } from '@komadome/core';
+import { SECOND_MS, type Page, type TrackedSession } from '@komadome/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
@@ -9,7 +9,7 @@ export const SESSION_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export function useTrackedSessions(
   isEnabled = true
-): UseQueryResult<Page<ParkingSession>> {
+): UseQueryResult<Page<TrackedSession>> {
   return useApiQuery(
     'listSessions',
     {},

@@ -1,4 +1,5 @@
-import { useRef, type ReactNode } from 'react';
+import { SECOND_MS } from '@komadome/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -7,22 +8,27 @@ import { useServices } from '../../../providers/ServicesContext';
 import { colors, radii } from '../../../theme';
 import type { Camera } from '../hooks/useCamera';
 
+/** A code counts as new once it has been out of view for this long. */
+const RESCAN_INTERVAL_MS = 3 * SECOND_MS;
+
 interface Props {
   camera: Camera;
-  /** Called once for consecutive frames that hold the same code. */
+  /** Called once for a code, however long it stays in view. */
   onScan(payload: string): void;
 }
 
 /** The camera preview with a frame to aim at. It takes the free height of its screen. */
 export function Viewfinder({ camera, onScan }: Props): ReactNode {
   const { t } = useTranslation();
-  const { CodeScannerView } = useServices().views;
+  const { views, serverClock } = useServices();
   const isActive = useIsScreenActive();
-  const previousPayload = useRef<string>(null);
+  const [lastFrameTimesMs] = useState(() => new Map<string, number>());
 
   function handleFrame(payload: string): void {
-    if (payload !== previousPayload.current) {
-      previousPayload.current = payload;
+    const nowMs = serverClock.getTimeMs();
+    const lastFrameMs = lastFrameTimesMs.get(payload) ?? -Infinity;
+    lastFrameTimesMs.set(payload, nowMs);
+    if (nowMs - lastFrameMs >= RESCAN_INTERVAL_MS) {
       onScan(payload);
     }
   }
@@ -32,7 +38,7 @@ export function Viewfinder({ camera, onScan }: Props): ReactNode {
       {camera.isReady && (
         <>
           <View style={StyleSheet.absoluteFill}>
-            <CodeScannerView
+            <views.CodeScannerView
               isActive={isActive}
               onCodeScanned={handleFrame}
               onUnavailable={camera.reportUnavailable}
