@@ -1,0 +1,73 @@
+import { MINUTE_MS } from '@komadome/core';
+import { screen } from '@testing-library/react-native';
+import { ProgressBar } from '../../src/components/common';
+import { LIGHT_USER } from '../support/entities';
+import { advanceTime, applyChange, press } from '../support/renderApp';
+import { renderParkedApp } from './FakeStallServer';
+import { suspendApp } from './suspendApp';
+
+function getProgress() {
+  return screen.UNSAFE_getByType(ProgressBar).props.fraction;
+}
+
+test('the fee so far goes up one millisecond after the unit ends, also offline and after a relaunch', async () => {
+  const { device, relaunch } = await renderParkedApp();
+  expect(screen.getByText('Goes up to ¥1,320 at 14:25')).toBeVisible();
+  expect(getProgress()).toBeCloseTo(0.75);
+  await applyChange(() => device.update({ isOnline: false }));
+
+  await suspendApp(5 * MINUTE_MS);
+  expect(screen.getByText('¥1,100')).toBeVisible();
+  await advanceTime(1);
+  expect(screen.getByText('¥1,320')).toBeVisible();
+  expect(getProgress()).toBe(0);
+
+  await relaunch();
+  expect(screen.getByText('Goes up to ¥1,540 at 14:45')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Pay now' })).toBeDisabled();
+});
+
+test('a cash payment and an exit each reach Home within one poll', async () => {
+  const { stallServer } = await renderParkedApp();
+
+  stallServer.recordCashPayment();
+  await advanceTime(15_500);
+  expect(screen.getByText('Leave by 14:35')).toBeVisible();
+  expect(screen.queryByText('Pay now')).toBeNull();
+
+  stallServer.recordExit();
+  await advanceTime(15_500);
+  expect(screen.getByText('Parked? Pay from here')).toBeVisible();
+});
+
+test('Home does not poll while another screen covers it', async () => {
+  const { api } = await renderParkedApp();
+  await press('Tickets');
+  const requestCount = api.listRequests('listSessions').length;
+
+  await advanceTime(20_000);
+
+  expect(api.listRequests('listSessions')).toHaveLength(requestCount);
+});
+
+test('Pay nearby offers a retry after an error', async () => {
+  const { api, stallServer } = await renderParkedApp({
+    handlers: { listNearbyLots: () => 'service_unavailable' },
+  });
+  api.handlers.listNearbyLots = stallServer.handlers.listNearbyLots;
+
+  await press(/Tap to try again/);
+
+  expect(screen.getByText('40 m · ¥220 / 20 min')).toBeVisible();
+});
+
+test('a light user sees no tickets, reservations, shop pay or points', async () => {
+  const memberTextPattern = /ticket|reserve|shop|point|\bpt\b/i;
+  await renderParkedApp({ user: LIGHT_USER });
+  expect(screen.queryAllByText(memberTextPattern)).toHaveLength(0);
+
+  await press('Pay now');
+
+  expect(screen.getByRole('button', { name: 'Pay ¥1,100' })).toBeEnabled();
+  expect(screen.queryAllByText(memberTextPattern)).toHaveLength(0);
+});
