@@ -14,7 +14,7 @@ export const memberCard = defineMessages({
     earned: 'Added to your balance',
     cached: {
       title: 'Card as of {{time}}',
-      message: 'It works without a connection until {{date}} {{time}}.',
+      message: 'It works offline until {{date}}\u00a0{{time}}.',
     },
     unavailable:
       'Connect once to refresh your card. It then works for {{hours}} hours without a signal.',
@@ -59,7 +59,7 @@ export const memberCard = defineMessages({
     earned: 'ポイントを獲得しました',
     cached: {
       title: '{{time}} 時点の会員証',
-      message: '{{date}} {{time}} まで、通信なしでご利用いただけます。',
+      message: '{{date}} {{time}} まで圏外でも使えます。',
     },
     unavailable:
       '通信できる場所で会員証を更新してください。更新後{{hours}}時間は圏外でも表示できます。',

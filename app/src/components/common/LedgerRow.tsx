@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -18,6 +18,8 @@ export const PAYMENT_CONTEXT_ICONS: Record<PaymentContext, LucideIcon> = {
 };
 
 const CHEVRON_SIZE = 16;
+/** In a narrower window, or with larger text, the title needs the icon's space. */
+const MIN_ICON_WINDOW_WIDTH = 340;
 
 interface Props {
   icon: LucideIcon;
@@ -46,12 +48,15 @@ export function LedgerRow({
   onPress,
   action,
 }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const content = (
     <>
-      <IconTile icon={icon} color={iconColor} />
+      {width / fontScale >= MIN_ICON_WINDOW_WIDTH && (
+        <IconTile icon={icon} color={iconColor} />
+      )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText isBold style={styles.title}>
+          <AppText isBold numberOfLines={3} style={styles.title}>
             {title}
           </AppText>
           <AppText
@@ -97,11 +102,16 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     padding: spacing.md,
   },
-  text: { flex: 1, marginLeft: spacing.md },
+  text: { flex: 1, marginLeft: spacing.xs },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   struckThrough: { textDecorationLine: 'line-through' },
-  chevron: { width: CHEVRON_SIZE, marginLeft: spacing.xs },
+  chevron: {
+    alignSelf: 'flex-start',
+    width: CHEVRON_SIZE,
+    marginTop: spacing.xs,
+  },
 });

@@ -27,5 +27,6 @@ export { Screen, screenContentStyle } from './Screen';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { StackHeader } from './StackHeader';
+export { Stepper } from './Stepper';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';

@@ -3,9 +3,11 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ReceiptJapaneseYen from 'lucide-react-native/icons/receipt-japanese-yen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useApiQuery, useInvalidateRoutes } from '../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
+import { spacing } from '../../theme';
 import { Button, EmptyState, QueryBoundary, Screen } from '../common';
 import { ExportErrorBanner } from './components/ExportErrorBanner';
 import { MonthReceipts } from './components/MonthReceipts';
@@ -66,6 +68,7 @@ export function ReceiptsTab(): ReactNode {
           label={t('receipts.exportCsv')}
           variant="link"
           icon={FileSpreadsheet}
+          style={styles.csvButton}
           isLoading={csvExport.isPending}
           onPress={() => csvExport.mutate(selected.month)}
         />
@@ -87,3 +90,7 @@ export function ReceiptsTab(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  csvButton: { marginHorizontal: -spacing.md },
+});

@@ -30,7 +30,7 @@ export function CardFrame({ name, children }: Props): ReactNode {
             <Logo size={32} />
             <View style={styles.names}>
               <AppText isBold>Komadome Club</AppText>
-              <AppText variant="small" style={styles.holder}>
+              <AppText variant="small" numberOfLines={2} style={styles.holder}>
                 {t('memberCard.holder', { name })}
               </AppText>
             </View>

@@ -69,7 +69,7 @@ export function EnlargedCode({
             />
           ) : (
             <View style={[styles.barcodePanel, { height: barcodeLength }]}>
-              <View style={styles.rotated}>
+              <View style={[styles.rotated, { width: barcodeLength }]}>
                 <MemberBarcode
                   memberNo={memberNo}
                   width={barcodeLength}
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.mainPanel,
     backgroundColor: colors.codeBackground,
   },
-  rotated: { transform: [{ rotate: '90deg' }], alignItems: 'center' },
+  rotated: { transform: [{ rotate: '90deg' }] },
 });

@@ -10,6 +10,13 @@ import { formatPointsDelta } from '../utils/formatPointsDelta';
 
 const MAX_BAR_HEIGHT = 72;
 
+/** A column fits five characters at 320 px. */
+function formatBarLabel(delta: number): string {
+  return Math.abs(delta) < 10_000
+    ? formatInteger(delta)
+    : `${Math.trunc(delta / 1000)}k`;
+}
+
 export function MonthlyPointsChart(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -41,7 +48,7 @@ export function MonthlyPointsChart(): ReactNode {
                 style={styles.column}
               >
                 <AppText variant="caption" color={color} isBold={isCurrent}>
-                  {formatInteger(delta)}
+                  {formatBarLabel(delta)}
                 </AppText>
                 <View
                   style={[styles.bar, !isCurrent && styles.pastBar, { height }]}

@@ -28,7 +28,7 @@ export function ExportDialog({ receiptExport }: Props): ReactNode {
       onClose={() => receiptExport.setIsDialogOpen(false)}
       footer={
         <Button
-          label={t('receipts.exportPdf')}
+          label={t('receipts.form.submit')}
           needsConnection
           onPress={receiptExport.submitExport}
         />

@@ -5,7 +5,7 @@ import type { DocumentRow, ReceiptDocument } from './buildReceiptDocument';
 const PRINT_STYLES = `
 @page { size: A4; margin: 0; }
 * { margin: 0; box-sizing: border-box; }
-body { padding: 20mm 22mm 0; color: #14213a; font: 10.5pt/1.6 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
+body { padding: 16mm 22mm 0; color: #14213a; font: 10.5pt/1.6 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
 header, footer, .amount { display: flex; justify-content: space-between; align-items: flex-end; gap: 8mm; }
 header { padding-bottom: 4mm; border-bottom: 2pt solid; }
 h1 { font-size: 26pt; line-height: 1.3; }
@@ -18,12 +18,12 @@ h1 { font-size: 26pt; line-height: 1.3; }
 .recipient:empty { min-height: 0; }
 .amount { align-items: center; margin: 8mm 0 3mm; padding: 4mm 8mm; border: 0.75pt solid #b9c6dd; border-radius: 2mm; background: #f1f5fd; }
 .amount strong { font-size: 30pt; }
-table { width: 100%; margin-top: 8mm; border-collapse: collapse; border-top: 0.75pt solid; }
-th, td { padding: 2mm; border-bottom: 0.5pt solid #c9cfd9; vertical-align: top; }
+table { width: 100%; margin-top: 7mm; border-collapse: collapse; border-top: 0.75pt solid; }
+th, td { padding: 1.4mm 2mm; border-bottom: 0.5pt solid #c9cfd9; vertical-align: top; }
 th { font-weight: normal; text-align: left; white-space: nowrap; }
 .amounts { width: 55%; margin-left: auto; }
 .total > * { border-bottom: 1.5pt solid; color: inherit; font-size: 12pt; font-weight: bold; }
-footer { margin-top: 12mm; padding-top: 4mm; border-top: 0.75pt solid; break-inside: avoid; }
+footer { margin-top: 10mm; padding-top: 4mm; border-top: 0.75pt solid; break-inside: avoid; }
 footer strong { flex: none; font-size: 13pt; }
 `;
 
