@@ -47,17 +47,19 @@ export function ListRow({
             color={isDisabled ? 'textSecondary' : iconColor}
           />
         ))}
-      <View style={styles.text}>
-        <AppText isBold color={isDisabled ? 'textSecondary' : titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="small" color={subtitleColor}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText isBold color={isDisabled ? 'textSecondary' : titleColor}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="small" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {selection && <SelectionIndicator {...selection} />}
       {onPress && !trailing && !selection && (
         <ChevronRight size={20} color={colors.textSecondary} />
@@ -88,6 +90,15 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: spacing.panel,
   },
-  text: { flex: 1 },
-  trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+  // trailing moves below the text when it would leave the text less than its flexBasis.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end' },
 });
