@@ -1,10 +1,8 @@
-import { readFileSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import appManifest from '../../app/package.json';
+import committedLicences from '../../app/src/components/settings/utils/licences.json';
 import { collectLicences, LICENCES_PATH } from './collectLicences';
-
-const committedBytes = readFileSync(LICENCES_PATH);
-const committedLicences = JSON.parse(committedBytes.toString());
 
 test('licences.json matches the installed packages', () => {
   expect(committedLicences, 'Run `npm run licences`').toEqual(
@@ -27,5 +25,5 @@ test('licences.json lists direct and indirect dependencies, and no build tool or
 });
 
 test('licences.json is smaller than 60 KB', () => {
-  expect(committedBytes.length).toBeLessThan(60_000);
+  expect(statSync(LICENCES_PATH).size).toBeLessThan(60_000);
 });

@@ -23,7 +23,7 @@ export const privacy = defineMessages({
     },
     recipients: {
       title: 'Who else gets data',
-      text: "Yandex draws the map. It receives your IP address, browser details and the area you view, which is often where you are, under its own privacy policy. It gets nothing from your account.\n\nQR codes are read on your phone by Google's ML Kit, which sends Google device details and usage statistics, but no images.\n\nThe payment processor and your card issuer or wallet receive the amount and payee. The SMS carrier receives your number. Payment machines, shops and facilities never receive your name or phone number.",
+      text: "Yandex draws the map. It receives your IP address, browser details and the area you view, which is often where you are, under its own privacy policy. It gets nothing from your account.\n\nOn Android, QR codes are read on your phone by Google's ML Kit, which sends Google device details and usage statistics, but no images.\n\nThe payment processor and your card issuer or wallet receive the amount and payee. The SMS carrier receives your number. Payment machines, shops and facilities never receive your name or phone number.",
     },
     device: {
       title: 'On this phone',
@@ -57,7 +57,7 @@ export const privacy = defineMessages({
     },
     recipients: {
       title: '外部への送信',
-      text: '地図の表示にはYandexを利用します。IPアドレス、ブラウザ情報、表示中の範囲（多くの場合は現在地周辺）がYandexへ送信され、同社のプライバシーポリシーに従って扱われます。アカウント情報は送信しません。\n\nQRコードはGoogleのML Kitにより端末内で読み取ります。端末情報と利用統計がGoogleへ送信されますが、画像は送信されません。\n\n決済代行会社とカード会社・コード決済事業者には金額とお支払い先を、SMS配信事業者には電話番号を送信します。精算機・お店・提携施設にお名前や電話番号が伝わることはありません。',
+      text: '地図の表示にはYandexを利用します。IPアドレス、ブラウザ情報、表示中の範囲（多くの場合は現在地周辺）がYandexへ送信され、同社のプライバシーポリシーに従って扱われます。アカウント情報は送信しません。\n\nAndroidでは、QRコードをGoogleのML Kitにより端末内で読み取ります。端末情報と利用統計がGoogleへ送信されますが、画像は送信されません。\n\n決済代行会社とカード会社・コード決済事業者には金額とお支払い先を、SMS配信事業者には電話番号を送信します。精算機・お店・提携施設にお名前や電話番号が伝わることはありません。',
     },
     device: {
       title: 'この端末に保存する情報',

@@ -17,7 +17,7 @@ export const reminders = defineMessages({
       'Reminders are updated while the app is open, so one can still arrive after you have driven off.',
     exitDeadline: {
       label: 'Time to leave',
-      description: '{{minutes}} min before the exit deadline, after you pay',
+      description: '{{minutes}} min before the exit deadline',
       offer: 'Remind me before the time to leave',
       title: 'Leave by {{time}}',
       body: '{{location}}: if your car is still there after that, further fees apply.',
@@ -58,13 +58,13 @@ export const reminders = defineMessages({
     },
     feeIncrease: {
       label: '料金の加算',
-      description: 'ホームに表示中の料金が上がる{{minutes}}分前',
+      description: '駐車料金が上がる{{minutes}}分前',
       title: '{{time}}に{{amount}}になります',
       body: '{{location}}：駐車中の場合、それまでに精算すると加算されません。',
     },
     freeCancellation: {
       label: '無料キャンセル期限',
-      description: '予約の無料キャンセル期限の{{minutes}}分前',
+      description: '予約ごとに、期限の{{minutes}}分前',
       offer: '無料キャンセル期限の前にお知らせ',
       title: '無料キャンセルは{{time}}までです',
       body: '{{location}}（{{period}}）：期限内のキャンセルは全額返金されます。',

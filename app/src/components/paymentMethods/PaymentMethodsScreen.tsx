@@ -11,6 +11,7 @@ import {
   Button,
   EmptyState,
   ListGroup,
+  MaxTextScaleContext,
   QueryBoundary,
   Screen,
   Section,
@@ -37,7 +38,9 @@ export function PaymentMethodsScreen({
                 trailing={
                   method.isDefault &&
                   method.status === 'active' && (
-                    <Badge label={t('paymentMethods.default')} />
+                    <MaxTextScaleContext value={1}>
+                      <Badge label={t('paymentMethods.default')} />
+                    </MaxTextScaleContext>
                   )
                 }
                 onPress={() => setOpenedMethod(method)}

@@ -62,6 +62,7 @@ export function PhoneStep({
         label={t('auth.phone.label')}
         hint={t('auth.phone.hint')}
         placeholder="0X0-XXXX-XXXX"
+        maxFontSizeMultiplier={1.4}
         inputMode="tel"
         autoComplete="tel"
         autoFocus
