@@ -7,7 +7,7 @@ import { join } from 'node:path';
 const { outputFiles } = buildSync({
   entryPoints: [join(import.meta.dirname, '../src/mapPage/script/main.ts')],
   bundle: true,
-  minify: true,
+  minifyWhitespace: true,
   format: 'iife',
   target: 'es2019',
   write: false,

@@ -69,7 +69,7 @@ export const map = defineMessages({
       fromDestination: 'Distances are from {{name}}.',
       price: '{{amount}}\u00a0for\u00a0{{duration}}',
       freeCount: '{{number}} free',
-      clustered: 'Zoom in to list {{number}} more.',
+      clustered: 'Zoom in or tap a numbered pin to list them all.',
       empty: 'Nothing here. Move the map or zoom out.',
       noMatch: 'Nothing here matches your filters.',
       notCached: 'Connect to see this area.',
@@ -196,7 +196,8 @@ export const map = defineMessages({
       fromDestination: '{{name}}からの距離を表示しています。',
       price: '{{duration}}\u00a0{{amount}}',
       freeCount: '空き{{number}}台',
-      clustered: '地図を拡大すると、ほか{{number}}件を表示できます。',
+      clustered:
+        '地図を拡大するか数字のピンをタップすると、すべて一覧に表示されます。',
       empty: '見つかりません。地図を動かしてお探しください。',
       noMatch: '条件に合う場所がありません。',
       notCached: 'このエリアの表示には通信が必要です。',

@@ -2,7 +2,7 @@
 export const PIN_METRICS = {
   height: 30,
   fontSize: 13,
-  padding: 9,
+  padding: 8,
   iconSize: 18,
   tailLength: 6,
 };

@@ -1,5 +1,5 @@
 import type { GeocodeResult } from '@komadome/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -7,7 +7,6 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFormatter } from '../../hooks/useFormatter';
 import { colors, spacing } from '../../theme';
 import { MaxTextScaleContext, screenContentStyle } from '../common';
 import { MapPageView } from './components/canvas/MapPageView';
@@ -19,19 +18,18 @@ import { MapControls } from './components/MapControls';
 import { MapNotice } from './components/MapNotice';
 import { PlaceResults } from './components/PlaceResults';
 import { SearchBox } from './components/SearchBox';
+import { TopScrim } from './components/TopScrim';
 import { useLotMap } from './hooks/useLotMap';
 import { useMapMode } from './hooks/useMapMode';
 import { useMapPage } from './hooks/useMapPage';
 import { MAX_OVERLAY_TEXT_SCALE } from './utils/overlayMetrics';
 
 export function MapTab(): ReactNode {
-  const formatter = useFormatter();
   const insets = useSafeAreaInsets();
   const sheetHeight = useCollapsedSheetHeight();
   const lotMap = useLotMap();
   const page = useMapPage();
   const [mode, setMode] = useMapMode();
-  const [searchText, setSearchText] = useState('');
   const canvasProps = {
     camera: lotMap.viewport.camera,
     scene: lotMap.scene,
@@ -40,14 +38,8 @@ export function MapTab(): ReactNode {
   };
 
   function selectResult(result: GeocodeResult): void {
-    setSearchText(formatter.localize(result.name, result.nameEn));
     setMode('map');
     lotMap.selectDestination(result);
-  }
-
-  function changeSearchText(text: string): void {
-    setSearchText(text);
-    lotMap.selectDestination(null);
   }
 
   return (
@@ -69,6 +61,7 @@ export function MapTab(): ReactNode {
           <PinView {...canvasProps} />
         )}
       </View>
+      <TopScrim />
       <KeyboardAvoidingView
         behavior="padding"
         enabled={mode === 'search'}
@@ -79,9 +72,9 @@ export function MapTab(): ReactNode {
         ]}
       >
         <SearchBox
-          text={searchText}
+          text={lotMap.searchText}
           isOpen={mode === 'search'}
-          onChangeText={changeSearchText}
+          onChangeText={lotMap.changeSearchText}
           onOpen={() => setMode('search')}
           onClose={() => setMode('map')}
         />
@@ -92,7 +85,7 @@ export function MapTab(): ReactNode {
             contentContainerStyle={screenContentStyle}
           >
             <PlaceResults
-              text={searchText}
+              text={lotMap.searchText}
               near={lotMap.viewport.camera.center}
               onSelect={selectResult}
             />

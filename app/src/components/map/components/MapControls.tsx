@@ -15,7 +15,7 @@ import { createCamera } from '../utils/camera';
 const ATTRIBUTION_HEIGHT = 36;
 
 export function MapControls({
-  lotMap: { viewport, devicePosition },
+  lotMap: { viewport, devicePosition, changeSearchText },
 }: {
   lotMap: LotMap;
 }): ReactNode {
@@ -26,7 +26,9 @@ export function MapControls({
 
   function showDevicePosition(): void {
     viewport.centerOnDevice();
-    if (permission.state === 'undetermined') {
+    if (status === 'available') {
+      changeSearchText('');
+    } else if (permission.state === 'undetermined') {
       void permission.requestAccess();
     } else if (status === 'notPermitted') {
       setProblem('denied');

@@ -9,6 +9,7 @@ import {
   useDevicePosition,
   type DevicePosition,
 } from '../../../hooks/useDevicePosition';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { ZOOM_RANGE } from '../../../mapPage/protocol';
 import { createCamera, zoomToCluster } from '../utils/camera';
 import type { LotListing, SortOrder } from '../utils/lotListings';
@@ -28,7 +29,10 @@ export interface LotMap extends MapContent {
   sortOrder: SortOrder;
   setSortOrder(sortOrder: SortOrder): void;
   destination: GeocodeResult | null;
-  selectDestination(destination: GeocodeResult | null): void;
+  selectDestination(destination: GeocodeResult): void;
+  searchText: string;
+  /** Also clears the destination. */
+  changeSearchText(text: string): void;
   /** The lots of a pressed cluster that zooming cannot separate. */
   overlappingListings: LotListing[] | null;
   dismissOverlappingListings(): void;
@@ -46,11 +50,13 @@ function canZoomSeparate(group: PinGroup, zoom: number): boolean {
 }
 
 export function useLotMap(): LotMap {
+  const formatter = useFormatter();
   const navigation = useNavigation();
   const devicePosition = useDevicePosition();
   const viewport = useMapViewport(devicePosition);
   const [filter, setFilter] = useState<LotFilter>({});
   const [sortOrder, setSortOrder] = useState<SortOrder>('distance');
+  const [searchText, setSearchText] = useState('');
   const [destination, setDestination] = useState<GeocodeResult | null>(null);
   const [overlappingListings, setOverlappingListings] = useState<
     LotListing[] | null
@@ -83,19 +89,23 @@ export function useLotMap(): LotMap {
     }
   }
 
-  function selectDestination(result: GeocodeResult | null): void {
-    setDestination(result?.lotId ? null : result);
-    if (result) {
-      viewport.setCamera(
-        createCamera(
-          result,
-          result.kind === 'municipality' ? MUNICIPALITY_ZOOM : undefined
-        )
-      );
-    }
-    if (result?.lotId) {
+  function selectDestination(result: GeocodeResult): void {
+    setSearchText(formatter.localize(result.name, result.nameEn));
+    viewport.setCamera(
+      createCamera(
+        result,
+        result.kind === 'municipality' ? MUNICIPALITY_ZOOM : undefined
+      )
+    );
+    setDestination(result.lotId ? null : result);
+    if (result.lotId) {
       openLot(result.lotId);
     }
+  }
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    setDestination(null);
   }
 
   return {
@@ -108,6 +118,8 @@ export function useLotMap(): LotMap {
     setSortOrder,
     destination,
     selectDestination,
+    searchText,
+    changeSearchText,
     overlappingListings,
     dismissOverlappingListings: () => setOverlappingListings(null),
     pressPin,

@@ -6,16 +6,19 @@ import { SUBSCRIBED_REFETCH_INTERVAL_MS } from './useLotUpdates';
 
 const MAX_CURRENT_AGE_MS = 5 * SUBSCRIBED_REFETCH_INTERVAL_MS;
 
-type QueryTimes = Pick<UseQueryResult, 'dataUpdatedAt' | 'errorUpdatedAt'>;
+type QueryOutcome = Pick<
+  UseQueryResult,
+  'isError' | 'dataUpdatedAt' | 'errorUpdatedAt'
+>;
 
-/** Unlike query.isError, this stays true while the next attempt is in flight. */
-export function hasLastFetchFailed(query: QueryTimes): boolean {
-  return query.errorUpdatedAt > query.dataUpdatedAt;
+/** Unlike query.isError alone, this stays true while the next attempt is in flight. */
+export function hasLastFetchFailed(query: QueryOutcome): boolean {
+  return query.isError || query.errorUpdatedAt > query.dataUpdatedAt;
 }
 
 /** Returns fetchedAt when the data can no longer be presented as live: offline, after a failed fetch, or by age. */
 export function useStaleSince(
-  query: QueryTimes,
+  query: QueryOutcome,
   fetchedAt: Instant | null
 ): Instant | null {
   const isOnline = useIsOnline();

@@ -10,10 +10,10 @@ import {
 } from '../../../mapPage/markerMetrics';
 import type { MapLabel, MapScene } from '../../../mapPage/protocol';
 import { describePin, type TextContext } from './describeListing';
+import { estimateTextWidth } from './estimateTextWidth';
 import type { LotListing } from './lotListings';
 import {
   createLotGroup,
-  estimateTextWidth,
   getRectangle,
   layOutLabels,
   layOutPins,
@@ -50,8 +50,10 @@ export interface SceneLayout {
 
 function listStationCandidates(
   { id, lat, lng }: Station,
-  text: string
+  name: string
 ): MapLabel[] {
+  // The label's icon replaces the suffix.
+  const text = name.replace(/(駅| Station)$/, '');
   const { fontSize, iconSize, padding } = STATION_METRICS;
   const widthPx = estimateTextWidth(text, fontSize) + iconSize + 3 * padding;
   return STATION_OFFSETS_PX.map((offsetYPx) => ({
@@ -136,7 +138,7 @@ export function buildScene(
       listRingLabelCandidates(
         input,
         meters * pixelsPerMeter,
-        formatter.formatDistance(meters)
+        formatter.formatDistance(meters).replace('.0', '')
       )
     ),
     zoom,

@@ -4,10 +4,10 @@ import { PIN_METRICS } from '../../../mapPage/markerMetrics';
 import { colors } from '../../../theme';
 import type { Formatter } from '../../../utils/Formatter';
 import { LOT_STATUS_COLORS } from '../../common';
+import { estimateTextWidth } from './estimateTextWidth';
 import type { LotListing } from './lotListings';
 import { isParkingLot, LOT_TYPE_ICONS } from './lotTypes';
 import {
-  estimateTextWidth,
   getSingleListing,
   type PinContent,
   type PinGroup,

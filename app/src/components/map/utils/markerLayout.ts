@@ -23,19 +23,6 @@ export interface PositionedPin {
 const MIN_GAP_PX = 2;
 const PIN_OFFSET_PX = PIN_METRICS.height / 2 + PIN_METRICS.tailLength;
 
-/** Returns an upper estimate for BIZ UDPGothic Bold, so that the layout needs no measuring pass. */
-export function estimateTextWidth(text: string, fontSize: number): number {
-  const widthEm = [...text].reduce((totalEm, character) => {
-    if (/[ ,.ilj]/.test(character)) {
-      return totalEm + 0.36;
-    }
-    return (
-      totalEm + (character > '\u00ff' || /[mw]/i.test(character) ? 1 : 0.77)
-    );
-  }, 0);
-  return Math.ceil(widthEm * fontSize);
-}
-
 export function getRectangle(
   marker: Pick<MapLabel, 'lat' | 'lng' | 'widthPx' | 'offsetYPx'>,
   height: number,

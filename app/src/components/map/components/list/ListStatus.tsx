@@ -1,4 +1,3 @@
-import { formatInteger } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -31,8 +30,7 @@ export function ListStatus({ lotMap }: { lotMap: LotMap }): ReactNode {
   const { area, clusteredCount, filter } = lotMap;
 
   if (clusteredCount > 0) {
-    const number = formatInteger(clusteredCount);
-    return <StatusMessage text={t('map.list.clustered', { number })} />;
+    return <StatusMessage text={t('map.list.clustered')} />;
   }
   if (lotMap.visibleListings.length > 0) {
     return null;

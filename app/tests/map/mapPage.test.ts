@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { createElement, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { advanceTime, applyChange } from '../support/renderApp';
+import { openMap } from './openMap';
+
+const mapPageSource = { html: '', baseUrl: 'https://app.example.com' };
+
+async function openMapPage() {
+  const sentTypes = [];
+  function WebPageView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({
+      postMessage: (text) => sentTypes.push(/"type":"(\w+)"/.exec(text)[1]),
+    }));
+    return createElement(View, { ...props, testID: 'WebPageView' });
+  }
+  const serviceOverrides = { mapPageSource, views: { WebPageView } };
+  return { ...(await openMap({ serviceOverrides })), sentTypes };
+}
+
+const getPageProps = () => screen.getByTestId('WebPageView').props;
+
+test('the pin view replaces a page that is not ready after 15 s, until the connection returns', async () => {
+  const { device } = await openMapPage();
+  await advanceTime(14_500);
+  expect(screen.getByTestId('WebPageView')).toBeTruthy();
+  await advanceTime(500);
+  expect(screen.queryByTestId('WebPageView')).toBeNull();
+  expect(screen.getByText("The street map didn't load")).toBeTruthy();
+  expect(screen.getByLabelText(/^Yaesu · Space/)).toBeTruthy();
+
+  await applyChange(() => device.update({ isOnline: false }));
+  await applyChange(() => device.update({ isOnline: true }));
+  expect(screen.getByTestId('WebPageView')).toBeTruthy();
+});
+
+test('a ready page does not time out, and messages outside the protocol change nothing', async () => {
+  const { api } = await openMapPage();
+  const requestCount = api.requests.length;
+  const invertedViewport = {
+    camera: { center: { lat: 35, lng: 139 }, zoom: 15 },
+    bbox: [140, 36, 139, 35],
+  };
+  for (const text of [
+    '{"type":"ready"}',
+    'not JSON',
+    '{"type":"pinPressed","pinId":"unknown"}',
+    JSON.stringify({ type: 'viewportChanged', viewport: invertedViewport }),
+  ]) {
+    await applyChange(() => getPageProps().onMessage(text));
+  }
+  await advanceTime(16_000);
+  expect(screen.queryByTestId('map-canvas')).toBeNull();
+  expect(api.requests).toHaveLength(requestCount);
+});
+
+test('a camera that the page reported is sent back only after the page reloads', async () => {
+  const { sentTypes } = await openMapPage();
+  const sendFromPage = (message) =>
+    applyChange(() => getPageProps().onMessage(JSON.stringify(message)));
+  await sendFromPage({ type: 'ready' });
+  expect(sentTypes.splice(0)).toEqual(['setCamera', 'setScene']);
+
+  await sendFromPage({
+    type: 'viewportChanged',
+    viewport: {
+      camera: { center: { lat: 35.5, lng: 139.5 }, zoom: 9 },
+      bbox: [139, 35, 140, 36],
+    },
+  });
+  expect(sentTypes.splice(0)).not.toContain('setCamera');
+
+  await sendFromPage({ type: 'ready' });
+  expect(sentTypes).toEqual(['setCamera', 'setScene']);
+});
+
+test("the web view loads only the page, and Yandex's own links open outside it", async () => {
+  const { device } = await openMapPage();
+  const termsUrl = 'https://yandex.com/legal/maps_termsofuse/';
+  const urls = [
+    'https://app.example.com/',
+    'https://app.example.com.test/',
+    'https://yandex.com.test/maps',
+    'intent://maps#Intent;end',
+    termsUrl,
+  ];
+  expect(urls.filter(getPageProps().shouldLoadUrl)).toEqual([urls[0]]);
+  expect(device.state.openedUrls).toEqual([termsUrl]);
+});
