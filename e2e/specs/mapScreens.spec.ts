@@ -83,12 +83,14 @@ for (const language of LANGUAGES) {
     ).toBeVisible();
     await expect(phone.getText(selectText('coffee', 'コーヒー'))).toBeVisible();
     await expect(phone.getButton(t('map.detail.payHere'))).toBeHidden();
+    await expect(phone.getButton(takaracho)).toContainText(/190\sm/);
     await phone.auditScreen('lot-detail-partner');
     await phone.press(t('common.back'));
 
     await typeSearchText(phone, 'かーしぇあやえす');
     await phone.press(selectText(/Yaesu-dori.*Chuo-ku/, /八重洲通り.*中央区/));
     await expect(phone.getText(t('map.detail.carShareNote'))).toBeVisible();
+    await expect(phone.getText(t('map.detail.nearby'))).toBeVisible();
     await phone.auditScreen('lot-detail-car-share');
     await phone.press(t('common.back'));
 
@@ -118,10 +120,9 @@ for (const language of LANGUAGES) {
   }) => {
     await openMap(phone, { language, user: await server.createUser() });
     const { t, page } = phone;
-    const getBanner = (time) =>
-      phone.getText(new RegExp(t('map.notices.offline', { time })));
-    // After an offline launch the device's date applies, which is not the test server's, so the day is shown too.
-    const banner = getBanner('.*14:2\\d');
+    const banner = phone.getText(
+      new RegExp(t('map.notices.offline', { time: '14:2\\d' }))
+    );
     await expect(getPagePin(phone, yaesu)).toBeVisible();
     await expect
       .poll(() => page.evaluate(() => localStorage.queries))
@@ -129,7 +130,7 @@ for (const language of LANGUAGES) {
 
     await phone.updateDevice({ isOnline: false });
     await expect(getFallbackPin(phone, yaesu)).toBeVisible();
-    await expect(getBanner('14:2\\d')).toBeVisible();
+    await expect(banner).toBeVisible();
     await phone.relaunch();
     await phone.openTab('Map');
     await expect(getFallbackPin(phone, yaesu)).toBeVisible();
@@ -179,6 +180,8 @@ for (const language of LANGUAGES) {
 
     await phone.updateDevice({ position: lotPosition });
     await phone.press(t('common.turnOnLocation'));
-    await expect(payButton).toBeEnabled();
+    await payButton.click();
+    await expect(phone.page.getByRole('textbox')).toBeVisible();
+    await expect(phone.getText(yaesu, { exact: true })).toBeVisible();
   });
 }

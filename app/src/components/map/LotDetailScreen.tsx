@@ -10,6 +10,7 @@ import { FeeTable } from './components/detail/FeeTable';
 import { LotActions } from './components/detail/LotActions';
 import { LotHeading } from './components/detail/LotHeading';
 import { LotServices } from './components/detail/LotServices';
+import { NearbyParking } from './components/detail/NearbyParking';
 import { StaleDataNotice } from './components/Notice';
 import { useLiveLot } from './hooks/useLiveLot';
 import { isParkingLot } from './utils/lotTypes';
@@ -22,6 +23,7 @@ const TITLE_KEYS = {
 } as const;
 
 export function LotDetailScreen({
+  navigation,
   route,
 }: ScreenProps<'LotDetail'>): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +54,14 @@ export function LotDetailScreen({
               <FeeTable tariff={lot} />
             )}
             {lot.feeRules.length > 0 && <FeeEstimate tariff={lot} />}
-            {isParkingLot(lot) && <LotServices lot={lot} />}
+            {isParkingLot(lot) ? (
+              <LotServices lot={lot} />
+            ) : (
+              <NearbyParking
+                origin={lot}
+                onSelect={(lotId) => navigation.push('LotDetail', { lotId })}
+              />
+            )}
           </>
         )}
       </QueryBoundary>

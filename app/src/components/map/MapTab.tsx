@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
-import { MaxTextScaleContext, screenContentStyle } from '../common';
+import { screenContentStyle } from '../common';
 import { MapPageView } from './components/canvas/MapPageView';
 import { PinView } from './components/canvas/PinView';
 import { FilterBar } from './components/FilterBar';
@@ -22,7 +22,6 @@ import { TopScrim } from './components/TopScrim';
 import { useLotMap } from './hooks/useLotMap';
 import { useMapMode } from './hooks/useMapMode';
 import { useMapPage } from './hooks/useMapPage';
-import { MAX_OVERLAY_TEXT_SCALE } from './utils/overlayMetrics';
 
 export function MapTab(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -94,9 +93,7 @@ export function MapTab(): ReactNode {
           <>
             <FilterBar filter={lotMap.filter} onChange={lotMap.setFilter} />
             <View style={styles.notice}>
-              <MaxTextScaleContext value={MAX_OVERLAY_TEXT_SCALE}>
-                <MapNotice lotMap={lotMap} page={page} />
-              </MaxTextScaleContext>
+              <MapNotice lotMap={lotMap} page={page} />
             </View>
             {mode === 'map' && <MapControls lotMap={lotMap} />}
             <LotSheet

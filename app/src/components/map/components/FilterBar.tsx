@@ -10,6 +10,8 @@ import { LOT_TYPE_ICONS } from '../utils/lotTypes';
 import { MAX_OVERLAY_TEXT_SCALE } from '../utils/overlayMetrics';
 
 const SWITCH_NAMES = ['availableNow', 'reservable'] as const;
+/** Above this scale an option's name breaks inside a word on a 320 pt screen. */
+const MAX_OPTION_TEXT_SCALE = 1.5;
 
 interface Props {
   filter: LotFilter;
@@ -60,15 +62,17 @@ export function FilterBar({ filter, onChange }: Props): ReactNode {
           onClose={() => setIsDialogOpen(false)}
           hasListContent
         >
-          {[undefined, ...lotTypeSchema.options].map((type) => (
-            <ListRow
-              key={type ?? 'all'}
-              {...(type ? LOT_TYPE_ICONS[type] : { icon: MapPin })}
-              title={t(type ? `map.types.${type}` : 'map.filters.allTypes')}
-              selection={{ role: 'radio', isChecked: type === selectedType }}
-              onPress={() => selectType(type)}
-            />
-          ))}
+          <MaxTextScaleContext value={MAX_OPTION_TEXT_SCALE}>
+            {[undefined, ...lotTypeSchema.options].map((type) => (
+              <ListRow
+                key={type ?? 'all'}
+                {...(type ? LOT_TYPE_ICONS[type] : { icon: MapPin })}
+                title={t(type ? `map.types.${type}` : 'map.filters.allTypes')}
+                selection={{ role: 'radio', isChecked: type === selectedType }}
+                onPress={() => selectType(type)}
+              />
+            ))}
+          </MaxTextScaleContext>
         </Dialog>
       )}
     </>

@@ -8,7 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { colors, radii, spacing } from '../../../theme';
-import { AppText } from '../../common';
+import { AppText, MaxTextScaleContext } from '../../common';
+import { MAX_OVERLAY_TEXT_SCALE } from '../utils/overlayMetrics';
 
 interface Props {
   icon: LucideIcon;
@@ -22,10 +23,18 @@ export function Notice({ icon: Icon, message, children }: Props): ReactNode {
   return (
     <View role="status" aria-live="polite" style={styles.notice}>
       <Icon size={16} color={colors.warning} />
-      <AppText variant="small" color="warning" isBold style={styles.message}>
-        {message}
-      </AppText>
-      {children}
+      <MaxTextScaleContext value={MAX_OVERLAY_TEXT_SCALE}>
+        <AppText
+          variant="caption"
+
+          color="warning"
+          isBold
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {children}
+      </MaxTextScaleContext>
     </View>
   );
 }

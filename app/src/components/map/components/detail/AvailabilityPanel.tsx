@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import {
   AppText,
-  DetailRow,
   LOT_STATUS_COLORS,
   Panel,
   ProgressBar,
@@ -41,15 +40,14 @@ export function AvailabilityPanel({ lot }: { lot: Lot }): ReactNode {
   return capacity === null && !isParkingLot(lot) ? null : (
     <Panel>
       {capacity !== null && (
-        <DetailRow
-          label={t(
-            lot.type === 'carshare'
-              ? 'map.detail.vehicleCount'
-              : 'map.detail.capacity'
-          )}
-          value={t('map.detail.carCount', { number: capacity })}
-          isBold
-        />
+        <View accessible style={styles.row}>
+          <AppText color="textSecondary" style={styles.capacity}>
+            {t('map.detail.capacity')}
+          </AppText>
+          <AppText variant="display">
+            {t('map.detail.carCount', { number: capacity })}
+          </AppText>
+        </View>
       )}
       {isParkingLot(lot) && (
         <AppText variant="small" color="textSecondary">

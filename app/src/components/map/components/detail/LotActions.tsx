@@ -8,9 +8,12 @@ import type { DevicePosition } from '../../../../hooks/useDevicePosition';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useServices } from '../../../../providers/ServicesContext';
 import { spacing } from '../../../../theme';
-import { Banner, Button } from '../../../common';
+import { Banner, Button, MaxTextScaleContext } from '../../../common';
 import { buildDirectionsUrl } from '../../utils/buildDirectionsUrl';
 import { PayHereButton } from './PayHereButton';
+
+/** Above this scale two labels do not fit side by side on a 320 pt screen. */
+const MAX_ROW_TEXT_SCALE = 1.15;
 
 interface Props {
   lot: Lot;
@@ -36,20 +39,22 @@ export function LotActions({ lot, devicePosition }: Props): ReactNode {
         <Banner tone="error" message={t('map.detail.directionsFailed')} />
       )}
       <View style={styles.row}>
-        {lot.reservable && lot.appPayable && (
+        <MaxTextScaleContext value={MAX_ROW_TEXT_SCALE}>
+          {lot.reservable && lot.appPayable && (
+            <Button
+              {...reserveAction}
+              variant="secondary"
+              isDisabled={!isOnline}
+              style={styles.rowButton}
+            />
+          )}
           <Button
-            {...reserveAction}
-            variant="secondary"
-            isDisabled={!isOnline}
+            label={t('map.detail.directions')}
+            variant={lot.appPayable || lot.reservable ? 'secondary' : 'primary'}
+            onPress={directions.mutate}
             style={styles.rowButton}
           />
-        )}
-        <Button
-          label={t('map.detail.directions')}
-          variant={lot.appPayable || lot.reservable ? 'secondary' : 'primary'}
-          onPress={directions.mutate}
-          style={styles.rowButton}
-        />
+        </MaxTextScaleContext>
       </View>
       {lot.appPayable ? (
         <PayHereButton lot={lot} devicePosition={devicePosition} />

@@ -78,7 +78,5 @@ const styles = StyleSheet.create({
   status: {
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.panel,
-    borderTopWidth: 1,
-    borderTopColor: colors.control,
   },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
-import { colors, spacing } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import {
   AppText,
   Badge,
@@ -46,7 +46,11 @@ export function LotRow({ listing, stay, onPress }: Props): ReactNode {
             )}
           </AppText>
         </View>
-        {type === 'reservable' && <Badge label={t('map.types.reservable')} />}
+        {type === 'reservable' && (
+          <View style={styles.longBadge}>
+            <Badge label={t('map.types.reservable')} />
+          </View>
+        )}
         {isParkingLot(listing) &&
           (available ? (
             <Badge
@@ -68,8 +72,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
     paddingHorizontal: spacing.panel,
-    borderTopWidth: 1,
-    borderTopColor: colors.control,
   },
   content: {
     flex: 1,
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  longBadge: { flexShrink: 1 },
   text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -77,12 +77,15 @@ export function LotSheet({ lotMap, isExpanded, onToggle }: Props): ReactNode {
           tabIndex={0}
           data={listings}
           renderItem={({ item }) => (
-            <LotRow listing={item} stay={stay} onPress={lotMap.openLot} />
+            <View style={styles.divided}>
+              <LotRow listing={item} stay={stay} onPress={lotMap.openLot} />
+            </View>
           )}
           ListHeaderComponent={
             isExpanded ? <ListOptions lotMap={lotMap} /> : null
           }
           ListFooterComponent={<ListStatus lotMap={lotMap} />}
+          ListFooterComponentStyle={styles.divided}
         />
       </MaxTextScaleContext>
     </View>
@@ -96,6 +99,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1 },
+  divided: { borderTopWidth: 1, borderTopColor: colors.control },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
