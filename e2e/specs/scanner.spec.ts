@@ -77,3 +77,31 @@ for (const language of LANGUAGES) {
     await expect(phone.getText('¥660')).toBeVisible();
   });
 }
+
+test("the simulator's codes reach the app through its camera and as links", async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 1360, height: 900 });
+  await page.goto(`${process.env.PAGES_URL}?api=${server.apiUrl}`);
+  const app = page.frameLocator('iframe[title=Phone]');
+  const panel = page.getByRole('region', { name: 'Codes to scan' });
+  const getButton = (parent, name) =>
+    parent.getByRole('button', { name, exact: true });
+  await page.getByRole('button', { name: TEST_LOGINS.full.label }).click();
+  await getButton(app, 'Scan').click();
+  await expect(app.getByRole('img', { name: 'Camera preview' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Codes to scan' }).click();
+
+  await getButton(panel, 'Foreign code').click();
+  await expect(app.getByText("isn't a Komadome code")).toBeVisible();
+  await getButton(panel, 'Stall code').click();
+  await expect(getButton(app, 'Pay ¥1,100')).toBeEnabled();
+
+  await panel.getByLabel('Read with').selectOption({ index: 1 });
+  await getButton(panel, 'New ticket').click();
+  await getButton(app, 'Add ticket').click();
+  await expect(app.getByText('Tickets · 1 of 3')).toBeVisible();
+  await getButton(panel, 'Shop code for ¥1,250').click();
+  await expect(getButton(app, 'Pay ¥1,250')).toBeEnabled();
+});

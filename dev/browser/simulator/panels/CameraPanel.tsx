@@ -38,18 +38,20 @@ function StallCodes({ renderCodeButton }: CodeSourceProps): ReactNode {
   const [lotId, setLotId] = useState('yaesu-2');
   const [stallNo, setStallNo] = useState('12');
   return (
-    <div className="row">
+    <>
       <SelectField
         label="Printed at"
         value={lotId}
         options={lots.map((lot) => [lot.nameEn ?? lot.name, lot.id])}
         onChange={setLotId}
       />
-      <InputField label="Number" value={stallNo} onChange={setStallNo} />
-      {renderCodeButton('Stall code', () =>
-        formatQrPayload({ kind: 'stall', lotId, stallNo })
-      )}
-    </div>
+      <div className="row">
+        <InputField label="Number" value={stallNo} onChange={setStallNo} />
+        {renderCodeButton('Stall code', () =>
+          formatQrPayload({ kind: 'stall', lotId, stallNo })
+        )}
+      </div>
+    </>
   );
 }
 
@@ -59,18 +61,20 @@ function ShopCodes({ renderCodeButton }: CodeSourceProps): ReactNode {
   const formatPayload = (amountYen: number | null): string =>
     formatQrPayload({ kind: 'shop', shopId, amountYen });
   return (
-    <div className="row">
+    <>
       <SelectField
         label="Register of"
         value={shopId}
         options={shops.map((shop) => [shop.nameEn ?? shop.name, shop.id])}
         onChange={setShopId}
       />
-      {renderCodeButton('Shop code', () => formatPayload(null))}
-      {renderCodeButton(`Shop code for ${formatYen(PRESET_AMOUNT_YEN)}`, () =>
-        formatPayload(PRESET_AMOUNT_YEN)
-      )}
-    </div>
+      <div className="row">
+        {renderCodeButton('Shop code', () => formatPayload(null))}
+        {renderCodeButton(`Shop code for ${formatYen(PRESET_AMOUNT_YEN)}`, () =>
+          formatPayload(PRESET_AMOUNT_YEN)
+        )}
+      </div>
+    </>
   );
 }
 
@@ -104,15 +108,17 @@ function TicketCodes({ renderCodeButton }: CodeSourceProps): ReactNode {
   const [selection, setSelection] = useState(options[0]?.[1]);
   return (
     selection && (
-      <div className="row">
+      <>
         <SelectField
           label="Issued by"
           value={selection}
           options={options}
           onChange={setSelection}
         />
-        {renderCodeButton('New ticket', () => issueTicket(selection))}
-      </div>
+        <div className="row">
+          {renderCodeButton('New ticket', () => issueTicket(selection))}
+        </div>
+      </>
     )
   );
 }
