@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../common';
-import type { PaymentRange } from '../hooks/usePaymentRange';
+import type { PaymentRange } from '../../../hooks/usePaymentRange';
 
 interface Props {
   range: PaymentRange;

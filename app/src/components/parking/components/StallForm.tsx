@@ -10,7 +10,7 @@ import {
   FormField,
   Screen,
 } from '../../common';
-import { usePaymentRange } from '../hooks/usePaymentRange';
+import { usePaymentRange } from '../../../hooks/usePaymentRange';
 import { useStallForm } from '../hooks/useStallForm';
 import { LocationAccessButton } from './LocationAccessButton';
 

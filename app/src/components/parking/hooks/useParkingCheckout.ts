@@ -18,7 +18,10 @@ import {
   type MethodSelection,
   type TicketSelection,
 } from '../../checkout';
-import { usePaymentRange, type PaymentRange } from './usePaymentRange';
+import {
+  usePaymentRange,
+  type PaymentRange,
+} from '../../../hooks/usePaymentRange';
 import { useQuote, type QuoteState } from './useQuote';
 import { useTrackedSessions } from './useTrackedSessions';
 

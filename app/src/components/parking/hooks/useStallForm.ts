@@ -10,7 +10,7 @@ import {
   hasErrorCode,
   type ResponseError,
 } from '../../../services/RequestError';
-import type { PaymentRange } from './usePaymentRange';
+import type { PaymentRange } from '../../../hooks/usePaymentRange';
 
 const stallFormSchema = z.object({ stallNo: stallNoSchema });
 

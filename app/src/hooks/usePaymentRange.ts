@@ -5,10 +5,10 @@ import {
   type Position,
 } from '@komadome/core';
 import { useTranslation } from 'react-i18next';
-import type { DevicePosition } from '../../../hooks/useDevicePosition';
-import { useFormatter } from '../../../hooks/useFormatter';
-import type { Permission } from '../../../hooks/usePermission';
-import { useAuth } from '../../../providers/AuthProvider';
+import type { DevicePosition } from './useDevicePosition';
+import { useFormatter } from './useFormatter';
+import type { Permission } from './usePermission';
+import { useAuth } from '../providers/AuthProvider';
 
 export interface PaymentRange {
   /** The position to send with a quote or payment. A full member's is not needed, so it is null. */
@@ -20,17 +20,18 @@ export interface PaymentRange {
   missingPermission: Permission | null;
 }
 
-/** The distance is not judged while lot is undefined. */
+/** The distance is not judged while lot is undefined, or for a visitor. */
 export function usePaymentRange(
   lot: Lot | undefined,
   { status, position, permission }: DevicePosition
 ): PaymentRange {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const tier = useAuth().user?.tier ?? 'light';
-  const errorCode = lot ? findPaymentRangeError(tier, position, lot) : null;
+  const { user } = useAuth();
+  const errorCode =
+    user && lot ? findPaymentRangeError(user.tier, position, lot) : null;
   return {
-    position: tier === 'light' ? position : null,
+    position: user?.tier === 'light' ? position : null,
     isInaccurate: position !== null && isPositionInaccurate(position),
     disabledReason:
       errorCode &&
