@@ -4,7 +4,7 @@ import { serverVariablesSchema } from './production/configuration';
 import { parseEnvironment } from './production/parseEnvironment';
 import { printError } from './production/printError';
 import { startProductionServer } from './production/startProductionServer';
-import { createLogger } from './support/createLogger';
+import { createBufferedStdout, createLogger } from './support/createLogger';
 
 /** Longer than the processor's read timeout, so that a charge in progress is recorded. */
 const SHUTDOWN_TIMEOUT_SECONDS = 40;
@@ -19,7 +19,7 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 async function runServer(): Promise<void> {
   dotenv.config({ quiet: true });
   const variables = parseEnvironment(serverVariablesSchema);
-  const logger = createLogger(variables.LOG_LEVEL);
+  const logger = createLogger(variables.LOG_LEVEL, createBufferedStdout());
   const lifecycleLogger = logger.child({}, { level: 'info' });
   const { shutDown, ...urls } = await startProductionServer(variables, logger);
   const shutdownSignal = waitForShutdownSignal();

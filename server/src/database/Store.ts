@@ -3,6 +3,7 @@ import { TABLE_NAMES, type RowTypes, type TableName } from './tables';
 
 export type Tables = { readonly [Name in TableName]: Table<RowTypes[Name]> };
 
+/** Statements run in the order in which they are started, and those started together share one round trip. */
 export interface Transaction extends Tables {
   /** Runs callback once the transaction has committed, and never after a rollback. */
   afterCommit(callback: () => void): void;

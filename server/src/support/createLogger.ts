@@ -33,3 +33,14 @@ export function createLogger(
 ): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }
+
+/** The lines of many requests share one write. Only SIGKILL loses any, and those of at most 100 ms. */
+export function createBufferedStdout(): DestinationStream {
+  const stdout = pino.destination({
+    sync: true,
+    minLength: 8192,
+    periodicFlush: 100,
+  });
+  process.once('exit', () => stdout.flushSync());
+  return stdout;
+}

@@ -5,6 +5,7 @@ import payments from './0004_payments';
 import membership from './0005_membership';
 import gazetteer from './0006_gazetteer';
 import socketAdapter from './0007_socket_adapter';
+import paymentStatusIndex from './0008_payment_status_index';
 
 /** SQL by migration name. Released migrations are never edited: add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0005_membership': membership,
   '0006_gazetteer': gazetteer,
   '0007_socket_adapter': socketAdapter,
+  '0008_payment_status_index': paymentStatusIndex,
 };

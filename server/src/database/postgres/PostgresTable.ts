@@ -5,7 +5,11 @@ import {
   type Where,
 } from '../Table';
 import type { WhereShape } from './buildStatement';
-import { executeStatement, type Connection } from './executeStatement';
+import {
+  executeStatement,
+  type Connection,
+  type StatementResult,
+} from './executeStatement';
 
 type Row = Record<string, unknown>;
 
@@ -53,32 +57,16 @@ export class PostgresTable implements Table<Row> {
 
   async findOne(
     where: Where<Row>,
-    options?: FindOptions<Row>
+    options: FindOptions<Row> = {}
   ): Promise<Row | null> {
-    const [row] = await this.findMany(where, { ...options, limit: 1 });
-    return row ?? null;
+    return (await this.selectRows(where, options, 1)).rows[0] ?? null;
   }
 
   async findMany(
     where: Where<Row>,
-    { limit, ...options }: FindOptions<Row> = {}
+    options: FindOptions<Row> = {}
   ): Promise<Row[]> {
-    const parameters = new ParameterList();
-    const { rows } = await executeStatement(
-      this.connection,
-      {
-        ...options,
-        kind: 'select',
-        table: this.table,
-        where: parameters.addWhere(where),
-        startAfter: options.startAfter?.map((value) =>
-          parameters.addValue(value)
-        ),
-        limit: parameters.addLimit(limit),
-      },
-      parameters.values
-    );
-    return rows;
+    return (await this.selectRows(where, options, options.limit)).rows;
   }
 
   count(where: Where<Row>): Promise<number> {
@@ -129,6 +117,28 @@ export class PostgresTable implements Table<Row> {
       parameters.values
     );
     return rowCount;
+  }
+
+  private selectRows(
+    where: Where<Row>,
+    { orderBy, direction, startAfter, lock }: FindOptions<Row>,
+    limit: number | undefined
+  ): Promise<StatementResult> {
+    const parameters = new ParameterList();
+    return executeStatement(
+      this.connection,
+      {
+        kind: 'select',
+        table: this.table,
+        where: parameters.addWhere(where),
+        orderBy,
+        direction,
+        startAfter: startAfter?.map((value) => parameters.addValue(value)),
+        limit: parameters.addLimit(limit),
+        lock,
+      },
+      parameters.values
+    );
   }
 
   private async aggregate(

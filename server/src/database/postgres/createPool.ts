@@ -21,6 +21,7 @@ export function createPool({
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
+    pipeline: true,
   });
   // The pool listens only to idle clients, and an unhandled 'error' event on a checked-out client ends the process.
   pool.on('connect', (client) => client.on('error', onError));

@@ -2,7 +2,9 @@ import type pg from 'pg';
 import { ConstraintConflictError } from '../Table';
 import { buildStatement, type StatementShape } from './buildStatement';
 
-export type Connection = pg.Pool | pg.PoolClient;
+export interface Connection {
+  query(statement: pg.QueryArrayConfig): Promise<pg.QueryArrayResult>;
+}
 
 export interface StatementResult {
   rows: Record<string, unknown>[];

@@ -1,4 +1,5 @@
 import type { ApiKeyRequest } from '@komadome/core';
+import { createBatchedLookup } from '../../database/createBatchedLookup';
 import type { Tables } from '../../database/Store';
 import type { ApiKeyRow } from '../../database/tables';
 import { requireFound } from '../../support/ApiError';
@@ -12,6 +13,8 @@ export interface IssuedApiKey {
   id: string;
   apiKey: string;
 }
+
+const findByKeyHash = createBatchedLookup('apiKeys', 'keyHash');
 
 export function generateApiKey(): string {
   return `kmk_${generateSecret()}`;
@@ -36,14 +39,12 @@ export async function insertApiKey(
   return { id, apiKey };
 }
 
-export function findApiKey(
+export async function findApiKey(
   tables: Tables,
   apiKey: string
 ): Promise<ApiKeyRow | null> {
-  return tables.apiKeys.findOne({
-    keyHash: computeHash(apiKey),
-    revokedAt: null,
-  });
+  const row = await findByKeyHash(tables, computeHash(apiKey));
+  return row?.revokedAt === null ? row : null;
 }
 
 export function listApiKeys(tables: Tables): Promise<ApiKeyRow[]> {

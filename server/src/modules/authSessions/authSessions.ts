@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS, type DeviceDetails } from '@komadome/core';
+import { createBatchedLookup } from '../../database/createBatchedLookup';
 import type { Tables, Transaction } from '../../database/Store';
 import type { Where } from '../../database/Table';
 import type { AuthSessionRow, UserRow } from '../../database/tables';
@@ -11,6 +12,8 @@ import {
 const BEARER_TOKEN_PREFIX = 'kmu_';
 /** An auth session expires after this long without use. */
 const IDLE_TTL_MS = 180 * DAY_MS;
+
+const findByTokenHash = createBatchedLookup('authSessions', 'tokenHash');
 
 export function isUserBearerToken(credential: string): boolean {
   return credential.startsWith(BEARER_TOKEN_PREFIX);
@@ -58,9 +61,7 @@ export async function findAuthSession(
   token: string,
   now: Date
 ): Promise<AuthSessionRow | null> {
-  const authSession = await tables.authSessions.findOne({
-    tokenHash: computeHash(token),
-  });
+  const authSession = await findByTokenHash(tables, computeHash(token));
   if (!authSession || authSession.expiresAt <= now) {
     return null;
   }

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@komadome/core';
+import { createBatchedLookup } from '../../database/createBatchedLookup';
 import type { Tables, Transaction } from '../../database/Store';
 import type { Where } from '../../database/Table';
 import type { TokenSeriesRow } from '../../database/tables';
@@ -6,6 +7,8 @@ import { requireFound } from '../../support/ApiError';
 import { generateId, generateSecret } from '../../support/identifiers';
 
 export type SeriesKey = Pick<TokenSeriesRow, 'id' | 'userId'>;
+
+const findById = createBatchedLookup('tokenSeries', 'id');
 
 export function findSeriesError(series: TokenSeriesRow): ErrorCode | null {
   if (series.paymentId) {
@@ -18,7 +21,8 @@ export async function getSeries(
   tables: Tables,
   key: SeriesKey
 ): Promise<TokenSeriesRow> {
-  return requireFound(await tables.tokenSeries.findOne(key));
+  const series = await findById(tables, key.id);
+  return requireFound(series?.userId === key.userId ? series : null);
 }
 
 export async function lockSeries(
@@ -44,27 +48,33 @@ export async function endSeries(
   );
 }
 
-/** Ends the user's open series. The user's row must be locked. */
-export async function startSeries(
-  transaction: Transaction,
+export function createSeriesRow(
   fields: Pick<
     TokenSeriesRow,
     'userId' | 'authSessionId' | 'methodId' | 'ticketIds'
   >,
   now: Date
-): Promise<TokenSeriesRow> {
-  await endSeries(transaction, { userId: fields.userId }, now);
-  const series: TokenSeriesRow = {
-    ...fields,
+): TokenSeriesRow {
+  return {
     id: generateId(),
     tokenSeed: generateSecret(),
     latestValidFrom: now,
     paymentId: null,
     lastRejection: null,
     endedAt: null,
+    ...fields,
   };
-  await transaction.tokenSeries.insert(series);
-  return series;
+}
+
+/** Replaces the user's open series. The user's row must be locked. */
+export async function startSeries(
+  transaction: Transaction,
+  series: TokenSeriesRow
+): Promise<void> {
+  await Promise.all([
+    endSeries(transaction, { userId: series.userId }, series.latestValidFrom),
+    transaction.tokenSeries.insert(series),
+  ]);
 }
 
 export async function recordRejection(

@@ -48,9 +48,11 @@ async function recordSuccess(
     actionUrl: null,
     reconcileAt: null,
   });
-  await consumeTickets(transaction, paidPayment);
-  await changePaymentPoints(context, transaction, paidPayment, 'credit');
-  await issueReceipt(transaction, paidPayment, context.config.issuer, paidAt);
+  await Promise.all([
+    consumeTickets(transaction, paidPayment),
+    changePaymentPoints(context, transaction, paidPayment, 'credit'),
+    issueReceipt(transaction, paidPayment, context.config.issuer, paidAt),
+  ]);
   return paidPayment;
 }
 

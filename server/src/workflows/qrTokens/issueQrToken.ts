@@ -13,7 +13,10 @@ import {
   issueLatestToken,
 } from '../../modules/qrTokens/machinePayTokens';
 import { issueMemberCardToken } from '../../modules/qrTokens/memberCardTokens';
-import { startSeries } from '../../modules/qrTokens/tokenSeries';
+import {
+  createSeriesRow,
+  startSeries,
+} from '../../modules/qrTokens/tokenSeries';
 import { getUsableTickets } from '../../modules/tickets/ticketUsage';
 import { getUser, lockUser } from '../../modules/users/users';
 import type { ServerContext } from '../../ServerContext';
@@ -28,11 +31,13 @@ function issueFirstToken(
   position: Coordinates | null
 ): Promise<QrToken> {
   return store.runTransaction(async (transaction) => {
-    await lockUser(transaction, userId);
+    const [, method] = await Promise.all([
+      lockUser(transaction, userId),
+      methodId
+        ? getMethod(transaction, userId, methodId)
+        : findDefaultMethod(transaction, userId),
+    ]);
     const now = clock.now();
-    const method = methodId
-      ? await getMethod(transaction, userId, methodId)
-      : await findDefaultMethod(transaction, userId);
     if (method && methodId) {
       throwIfError(
         findMethodError(method, {
@@ -48,8 +53,7 @@ function issueFirstToken(
       { userId, ticketIds, ticketCodes: [] },
       now
     );
-    const series = await startSeries(
-      transaction,
+    const series = createSeriesRow(
       {
         userId,
         authSessionId: credentialId,
@@ -58,13 +62,11 @@ function issueFirstToken(
       },
       now
     );
-    return issueLatestToken(
-      transaction,
-      config.secretKey,
-      series,
-      position,
-      now
-    );
+    const [, token] = await Promise.all([
+      startSeries(transaction, series),
+      issueLatestToken(transaction, config.secretKey, series, position, now),
+    ]);
+    return token;
   });
 }
 

@@ -51,15 +51,17 @@ export async function prepareParkingPurchase(
   }: ParkingPurchaseRequest
 ): Promise<PreparedPurchase> {
   const now = context.clock.now();
-  const session = await lockSession(
-    transaction,
-    machineLotId ? { id: sessionId, lotId: machineLotId } : { id: sessionId }
-  );
-  const quote = await getOwnQuote(transaction, {
-    sessionId,
-    quoteVersion,
-    userId: machineLotId ? null : user.id,
-  });
+  const [session, quote] = await Promise.all([
+    lockSession(
+      transaction,
+      machineLotId ? { id: sessionId, lotId: machineLotId } : { id: sessionId }
+    ),
+    getOwnQuote(transaction, {
+      sessionId,
+      quoteVersion,
+      userId: machineLotId ? null : user.id,
+    }),
+  ]);
   throwIfError(findSessionError(session));
   assertQuoteValid(quote, now);
   const lot = await getLot(transaction, session.lotId);

@@ -1,0 +1,46 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Tables } from './Store';
+import type { ColumnName, Where } from './Table';
+import type { RowTypes, TableName } from './tables';
+
+interface Batch<Row> {
+  keys: Set<string>;
+  rowsByKey: Promise<Map<unknown, Row>>;
+}
+
+/**
+ * Returns a function that finds a row by keyColumn, which must be unique. The lookups of one turn of the event loop
+ * share a query. Nothing is cached: the query starts after every one of them, so it sees each earlier commit.
+ */
+export function createBatchedLookup<Name extends TableName>(
+  tableName: Name,
+  keyColumn: ColumnName<RowTypes[Name]>
+): (tables: Tables, key: string) => Promise<RowTypes[Name] | null> {
+  type Row = RowTypes[Name];
+  const openBatches = new WeakMap<Tables, Batch<Row>>();
+
+  async function readBatch(
+    tables: Tables,
+    keys: Set<string>
+  ): Promise<Map<unknown, Row>> {
+    await setImmediate();
+    openBatches.delete(tables);
+    const keyList = [...keys];
+    // PostgreSQL reuses the plan of an equality, but plans a short list anew each time.
+    const rows = await tables[tableName].findMany({
+      [keyColumn]: keyList.length === 1 ? keyList[0] : { in: keyList },
+    } as Where<Row>);
+    return new Map(rows.map((row) => [row[keyColumn], row]));
+  }
+
+  return async (tables, key) => {
+    let batch = openBatches.get(tables);
+    if (!batch) {
+      const keys = new Set<string>();
+      batch = { keys, rowsByKey: readBatch(tables, keys) };
+      openBatches.set(tables, batch);
+    }
+    batch.keys.add(key);
+    return (await batch.rowsByKey).get(key) ?? null;
+  };
+}
