@@ -7,6 +7,7 @@ import type {
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type keepPreviousData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -29,7 +30,11 @@ export interface PagedQuery<Name extends PagedRouteName> {
 export function usePagedApiQuery<Name extends PagedRouteName>(
   name: Name,
   request: RouteRequest<Name> & { query: object },
-  options?: { enabled?: boolean; gcTime?: number }
+  options?: {
+    enabled?: boolean;
+    gcTime?: number;
+    placeholderData?: typeof keepPreviousData;
+  }
 ): PagedQuery<Name> {
   const { apiClient } = useServices();
   const { user } = useAuth();

@@ -39,7 +39,7 @@ export const membershipRoutes = {
     path: '/benefits',
     summary: 'List member benefits, nearest first when lat and lng are given',
     roles: ['full'],
-    query: coordinatesQuerySchema.partial(),
+    query: coordinatesQuerySchema.partial().extend(pageQuerySchema.shape),
     response: createListSchema(locatedBenefitSchema),
   },
   listLotBenefits: {

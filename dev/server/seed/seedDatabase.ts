@@ -6,7 +6,7 @@ import {
   recordEntry,
   recordExit,
 } from '../../../server/src/workflows/machine/recordStallEvent';
-import { saveBenefit } from '../../../server/src/workflows/membership/manageBenefits';
+import { saveBenefit } from '../../../server/src/workflows/membership/saveBenefit';
 import type { FakePaymentProcessor } from '../fakeProcessor/FakePaymentProcessor';
 import { SEED_BENEFITS, SEED_SHOPS } from './seedCatalog';
 import { SEED_LOTS, type SeedLot } from './seedLots';

@@ -86,6 +86,11 @@ export async function updateRow<Row extends { id: string }>(
   return { ...row, ...changes };
 }
 
+/** Tests one value by equality, because PostgreSQL reuses that plan but plans a short list anew each time. */
+export function matchAny(values: string[]): string | Comparison<string> {
+  return values.length === 1 ? String(values[0]) : { in: values };
+}
+
 export function toTimeRange({
   startMs,
   endMs,

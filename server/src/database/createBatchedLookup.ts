@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Tables } from './Store';
-import type { ColumnName, Where } from './Table';
+import { matchAny, type ColumnName, type Where } from './Table';
 import type { RowTypes, TableName } from './tables';
 
 interface Batch<Row> {
@@ -25,10 +25,8 @@ export function createBatchedLookup<Name extends TableName>(
   ): Promise<Map<unknown, Row>> {
     await setImmediate();
     openBatches.delete(tables);
-    const keyList = [...keys];
-    // PostgreSQL reuses the plan of an equality, but plans a short list anew each time.
     const rows = await tables[tableName].findMany({
-      [keyColumn]: keyList.length === 1 ? keyList[0] : { in: keyList },
+      [keyColumn]: matchAny([...keys]),
     } as Where<Row>);
     return new Map(rows.map((row) => [row[keyColumn], row]));
   }

@@ -31,6 +31,22 @@ export async function findPage<Row extends { id: string }>(
   };
 }
 
+/** For an order that no index has. listFirstItems returns the list's first count items or more, or all when it has fewer. */
+export async function findOffsetPage<Item>(
+  { cursor, limit }: PageQuery,
+  listFirstItems: (count: number) => Promise<Item[]>
+): Promise<Page<Item>> {
+  if (cursor && !/^\d{1,6}$/.test(cursor)) {
+    throw new ApiError('invalid_cursor');
+  }
+  const endIndex = Number(cursor ?? 0) + limit;
+  const items = await listFirstItems(endIndex + 1);
+  return {
+    items: items.slice(endIndex - limit, endIndex),
+    nextCursor: items.length > endIndex ? String(endIndex) : null,
+  };
+}
+
 export function mapPage<Row, Item>(
   { items, nextCursor }: Page<Row>,
   toItem: (row: Row) => Item

@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { ConstraintConflictError } from '../../src/database/Table';
 import { buildUserRow, describeStores } from '../support/describeStores';
 
 describeStores((fixture) => {
@@ -85,7 +86,45 @@ describeStores((fixture) => {
     expect(claims.flat().toSorted()).toEqual(['a', 'b', 'c']);
   });
 
+  test('statements that are started together run in that order', async () => {
+    const row = buildUserRow();
+
+    const results = await fixture.store.runTransaction(({ users }) =>
+      Promise.all([
+        users.count({}),
+        users.insertIfAbsent(row),
+        users.count({}),
+        users.update({ id: row.id }, { tier: 'full' }),
+        users.count({ tier: 'full' }),
+      ])
+    );
+
+    expect(results).toEqual([0, true, 1, 1, 1]);
+  });
+
+  test('a failure among statements that are started together rolls all of them back', async () => {
+    const row = buildUserRow();
+
+    const result = fixture.store.runTransaction(({ users }) =>
+      Promise.all([row, row, buildUserRow()].map((item) => users.insert(item)))
+    );
+
+    await expect(result).rejects.toThrow(ConstraintConflictError);
+    expect(await fixture.store.users.count({})).toBe(0);
+  });
+
   if (fixture.storage === 'postgres') {
+    test('refuses a statement that starts after its transaction has ended', async () => {
+      const { users } = await fixture.store.runTransaction(
+        async (transaction) => transaction
+      );
+
+      await expect(users.insert(buildUserRow())).rejects.toThrow(
+        'after its transaction ended'
+      );
+      expect(await fixture.store.users.count({})).toBe(0);
+    });
+
     test('rejects when an ignored conflict has aborted the transaction', async () => {
       const row = buildUserRow();
 

@@ -11,6 +11,7 @@ import {
   EmptyState,
   ListGroup,
   ListRow,
+  PagedListFooter,
   QueryBoundary,
   Screen,
   screenContentStyle,
@@ -23,8 +24,7 @@ export function BenefitsScreen({
   navigation,
 }: ScreenProps<'Benefits'>): ReactNode {
   const { t } = useTranslation();
-  const { query, location } = useBenefits();
-  const benefits = query.data?.items ?? [];
+  const { query, items: benefits, loadNextPage, location } = useBenefits();
   const isSortedByDistance = benefits.some(
     ({ distanceMeters }) => distanceMeters !== null
   );
@@ -69,6 +69,8 @@ export function BenefitsScreen({
         renderItem={({ item }) => <BenefitCard benefit={item} />}
         contentContainerStyle={screenContentStyle}
         ListHeaderComponent={benefits.length > 0 ? header : null}
+        ListFooterComponent={<PagedListFooter query={query} />}
+        onEndReached={loadNextPage}
         ListEmptyComponent={
           <QueryBoundary query={query}>
             {() => (

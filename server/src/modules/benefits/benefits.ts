@@ -1,6 +1,15 @@
 import type { Tables } from '../../database/Store';
+import type { Where } from '../../database/Table';
 import type { BenefitRow } from '../../database/tables';
 import { ApiError } from '../../support/ApiError';
+
+export function listBenefits(
+  tables: Tables,
+  where: Where<BenefitRow>,
+  limit?: number
+): Promise<BenefitRow[]> {
+  return tables.benefits.findMany(where, { orderBy: ['id'], limit });
+}
 
 /** Returns the facility's own benefits, then those that every facility gives. */
 export async function listFacilityBenefits(
@@ -8,13 +17,9 @@ export async function listFacilityBenefits(
   lotId: string
 ): Promise<BenefitRow[]> {
   return [
-    ...(await tables.benefits.findMany({ lotId }, { orderBy: ['id'] })),
-    ...(await tables.benefits.findMany({ lotId: null }, { orderBy: ['id'] })),
+    ...(await listBenefits(tables, { lotId })),
+    ...(await listBenefits(tables, { lotId: null })),
   ];
-}
-
-export function listAllBenefits(tables: Tables): Promise<BenefitRow[]> {
-  return tables.benefits.findMany({}, { orderBy: ['id'] });
 }
 
 export function upsertBenefit(

@@ -87,10 +87,11 @@ export async function listStations(
     ]),
   });
   return stations
-    .sort(
-      (left, right) =>
-        calculateDistanceMeters(center, left) -
-        calculateDistanceMeters(center, right)
-    )
-    .slice(0, MAX_STATION_COUNT);
+    .map((station) => ({
+      station,
+      distanceMeters: calculateDistanceMeters(center, station),
+    }))
+    .sort((left, right) => left.distanceMeters - right.distanceMeters)
+    .slice(0, MAX_STATION_COUNT)
+    .map(({ station }) => station);
 }

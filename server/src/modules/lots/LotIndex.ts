@@ -1,6 +1,7 @@
 import {
   calculateDistanceMeters,
   createBoxAround,
+  EARTH_RADIUS_METERS,
   matchesLotFilter,
   MAX_UNCLUSTERED_LOT_COUNT,
   type BoundingBox,
@@ -18,10 +19,18 @@ import { Quadtree, type CategorizedPoint, type PointQuery } from './Quadtree';
 const MAX_CELLS_PER_SIDE = 8;
 
 interface IndexedLot extends CategorizedPoint<FilterableLot> {
+  id: string;
   version: number;
   /** The Lot as UTF-8 JSON, serialised once for each change instead of once for each response. */
   json: Uint8Array;
 }
+
+interface DistanceMatch {
+  lot: IndexedLot;
+  distanceMeters: number;
+}
+
+type LotAtDistance = Lot & { distanceMeters: number };
 
 export interface LotSearchMatches {
   serializedLots: Uint8Array[];
@@ -31,6 +40,12 @@ export interface LotSearchMatches {
 // Buffer.from would allocate from a shared pool, of which each long-lived lot would retain a whole block.
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
+
+function parseMatch({ lot, distanceMeters }: DistanceMatch): LotAtDistance {
+  return Object.assign(JSON.parse(decoder.decode(lot.json)) as Lot, {
+    distanceMeters,
+  });
+}
 
 /** Every lot, held in this process's memory and searchable by position. */
 export class LotIndex {
@@ -53,6 +68,7 @@ export class LotIndex {
     }
     const lot = toLot(row);
     const indexedLot: IndexedLot = {
+      id: lot.id,
       lat: lot.lat,
       lng: lot.lng,
       category: this.getCategory(lot),
@@ -88,22 +104,47 @@ export class LotIndex {
   }
 
   /** Returns the lots within radiusMeters of center, nearest first. */
-  listWithinRadius(
+  listWithinRadius(center: Coordinates, radiusMeters: number): LotAtDistance[] {
+    return this.findWithinRadius(center, radiusMeters, {}).map(parseMatch);
+  }
+
+  /** Returns up to count lots that match filter, nearest first. */
+  listNearest(
     center: Coordinates,
-    radiusMeters: number
-  ): (Lot & { distanceMeters: number })[] {
-    const query = this.createQuery(createBoxAround(center, radiusMeters), {});
+    count: number,
+    filter: LotFilter
+  ): LotAtDistance[] {
+    for (let radiusMeters = 1000; ; radiusMeters *= 2) {
+      const matches = this.findWithinRadius(center, radiusMeters, filter);
+      if (
+        matches.length >= count ||
+        radiusMeters > Math.PI * EARTH_RADIUS_METERS
+      ) {
+        return matches.slice(0, count).map(parseMatch);
+      }
+    }
+  }
+
+  private findWithinRadius(
+    center: Coordinates,
+    radiusMeters: number,
+    filter: LotFilter
+  ): DistanceMatch[] {
+    const query = this.createQuery(
+      createBoxAround(center, radiusMeters),
+      filter
+    );
     return (this.quadtree.findPoints(query, Infinity) ?? [])
       .map((lot) => ({
-        json: lot.json,
+        lot,
         distanceMeters: calculateDistanceMeters(center, lot),
       }))
       .filter(({ distanceMeters }) => distanceMeters <= radiusMeters)
-      .sort((left, right) => left.distanceMeters - right.distanceMeters)
-      .map(({ json, distanceMeters }) => ({
-        ...(JSON.parse(decoder.decode(json)) as Lot),
-        distanceMeters,
-      }));
+      .sort(
+        (left, right) =>
+          left.distanceMeters - right.distanceMeters ||
+          (left.lot.id < right.lot.id ? -1 : 1)
+      );
   }
 
   private getCategory({ type, status, reservable }: Lot): FilterableLot {

@@ -8,7 +8,13 @@ import {
   type TimeInterval,
 } from '@komadome/core';
 import type { Tables, Transaction } from '../../database/Store';
-import type { LotRow, PaymentRow, ReservationRow } from '../../database/tables';
+import { matchAny } from '../../database/Table';
+import type {
+  LotRow,
+  ParkingSessionRow,
+  PaymentRow,
+  ReservationRow,
+} from '../../database/tables';
 import { ApiError, requireFound } from '../../support/ApiError';
 import { generateId } from '../../support/identifiers';
 
@@ -106,16 +112,40 @@ export async function listFreeSlots(
   return slots;
 }
 
-/** Returns the stall's booked windows that end after entryAt, in order. */
-export async function listReservedIntervals(
+type StallEntry = Pick<ParkingSessionRow, 'stallNo' | 'entryAt'>;
+
+/** Returns the reservations of the sessions' stalls that end after the earliest entryAt, in order. */
+export async function listSessionReservations(
   tables: Tables,
-  { lotId, stallNo, entryAt }: { lotId: string; stallNo: string; entryAt: Date }
-): Promise<TimeInterval[]> {
-  const reservations = await tables.reservations.findMany(
-    { lotId, stallNo, status: { ne: 'cancelled' }, endAt: { gt: entryAt } },
+  lotId: string,
+  sessions: StallEntry[]
+): Promise<ReservationRow[]> {
+  if (sessions.length === 0) {
+    return [];
+  }
+  const entryTimesMs = sessions.map(({ entryAt }) => entryAt.getTime());
+  return tables.reservations.findMany(
+    {
+      lotId,
+      stallNo: matchAny(sessions.map(({ stallNo }) => stallNo)),
+      status: { ne: 'cancelled' },
+      endAt: { gt: new Date(Math.min(...entryTimesMs)) },
+    },
     { orderBy: ['startAt'] }
   );
-  return reservations.map(toInterval);
+}
+
+/** Returns the windows of reservations that are in session's stall and end after its entryAt. */
+export function selectReservedIntervals(
+  reservations: ReservationRow[],
+  session: StallEntry
+): TimeInterval[] {
+  return reservations
+    .filter(
+      ({ stallNo, endAt }) =>
+        stallNo === session.stallNo && endAt > session.entryAt
+    )
+    .map(toInterval);
 }
 
 /** The exclusion constraint decides a race; the loser tries the next stall. */

@@ -1,10 +1,8 @@
 import { toSinglePage } from '../../database/pagination';
-import { getLot } from '../../modules/lots/lots';
 import {
   getMachineTransaction,
   toMachineTransaction,
 } from '../../modules/machineTransactions/machineTransactions';
-import { listCurrentSessions } from '../../modules/parkingSessions/parkingSessions';
 import {
   getPayment,
   omitExpiredRetryQuote,
@@ -17,7 +15,10 @@ import {
 } from '../../workflows/machine/recordStallEvent';
 import { reverseMachineTransaction } from '../../workflows/machine/reverseMachineTransaction';
 import { createMachineQuote } from '../../workflows/parking/createQuote';
-import { describeSession } from '../../workflows/parking/priceSession';
+import {
+  describeCurrentSessions,
+  describeSession,
+} from '../../workflows/parking/priceSession';
 import type { HandlerGroup } from '../RouteHandlers';
 
 export const machineHandlers = {
@@ -27,15 +28,8 @@ export const machineHandlers = {
     const session = await recordExit(context, caller.lotId, body);
     return session && describeSession(context, session);
   },
-  async listMachineSessions({ caller }, context) {
-    const lot = await getLot(context.store, caller.lotId);
-    const sessions = await listCurrentSessions(context.store, lot.id);
-    return toSinglePage(
-      await Promise.all(
-        sessions.map((session) => describeSession(context, session, lot))
-      )
-    );
-  },
+  listMachineSessions: async ({ caller }, context) =>
+    toSinglePage(await describeCurrentSessions(context, caller.lotId)),
   recordCashPayment: async ({ caller, params, body }, context) =>
     describeSession(
       context,

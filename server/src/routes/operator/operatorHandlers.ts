@@ -5,7 +5,7 @@ import { toLot } from '../../modules/lots/lots';
 import { listPayments, toPayment } from '../../modules/payments/payments';
 import { saveShop } from '../../modules/shops/shops';
 import { saveLot } from '../../workflows/lots/updateLot';
-import { saveBenefit } from '../../workflows/membership/manageBenefits';
+import { saveBenefit } from '../../workflows/membership/saveBenefit';
 import {
   createApiKey,
   revokeApiKey,

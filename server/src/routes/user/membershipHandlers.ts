@@ -5,7 +5,7 @@ import {
   sumPointsByMonth,
 } from '../../modules/points/pointsLedger';
 import { claimTicket, listTickets } from '../../modules/tickets/tickets';
-import { listLocatedBenefits } from '../../workflows/membership/manageBenefits';
+import { listLocatedBenefits } from '../../workflows/membership/listLocatedBenefits';
 import type { HandlerGroup } from '../RouteHandlers';
 
 export const membershipHandlers = {
@@ -18,9 +18,9 @@ export const membershipHandlers = {
   },
   listMonthlyPoints: async ({ caller }, { store, clock }) =>
     toSinglePage(await sumPointsByMonth(store, caller.userId, clock.now())),
-  async listBenefits({ query: { lat, lng } }, context) {
+  listBenefits({ query: { lat, lng, ...page } }, context) {
     const origin = lat === undefined || lng === undefined ? null : { lat, lng };
-    return toSinglePage(await listLocatedBenefits(context, origin));
+    return listLocatedBenefits(context, origin, page);
   },
   listTickets: async ({ caller }, { store, clock }) =>
     toSinglePage(await listTickets(store, caller.userId, clock.now())),

@@ -6,8 +6,6 @@ import {
   toMachineTransaction,
   type MachineTransactionKey,
 } from '../../modules/machineTransactions/machineTransactions';
-import { lockSession } from '../../modules/parkingSessions/parkingSessions';
-import { trackStay } from '../../modules/parkingSessions/trackedStays';
 import {
   assertSameRequest,
   findEffectivePayment,
@@ -45,14 +43,14 @@ async function insertScanPayment(
   { scan, requestHash, candidate }: ScanAttempt
 ): Promise<PaymentRow> {
   const token = await getScannedToken(transaction, scan.qrPayload);
-  const user = requireFound(
-    await transaction.users.findOne(
+  const [lockedUser, series] = await Promise.all([
+    transaction.users.findOne(
       { id: token.userId, deletedAt: null },
       { lock: 'wait' }
     ),
-    'qr_token_unknown'
-  );
-  const series = await lockSeries(transaction, token.seriesId);
+    lockSeries(transaction, token.seriesId),
+  ]);
+  const user = requireFound(lockedUser, 'qr_token_unknown');
   throwIfError(
     findSeriesError(series) ?? findTokenTimeError(token, candidate.createdAt)
   );
@@ -71,9 +69,6 @@ async function insertScanPayment(
     methodId: series.methodId,
     purchase,
   });
-  // The machine requested the quote, so nothing has added this stay to the user's listSessions yet.
-  const { stayId } = await lockSession(transaction, { id: scan.sessionId });
-  await trackStay(transaction, user.id, stayId, payment.createdAt);
   await endSeries(
     transaction,
     { id: series.id },

@@ -9,25 +9,37 @@ import {
   type TrackedSession,
 } from '@komadome/core';
 import type { Tables } from '../../database/Store';
-import type { LotRow, ParkingSessionRow } from '../../database/tables';
+import type {
+  LotRow,
+  ParkingSessionRow,
+  ReservationRow,
+} from '../../database/tables';
 import { getLot } from '../../modules/lots/lots';
 import {
   isFollowOnSession,
+  listCurrentSessions,
   sumSettledYen,
 } from '../../modules/parkingSessions/parkingSessions';
-import { listReservedIntervals } from '../../modules/reservations/reservations';
+import {
+  listSessionReservations,
+  selectReservedIntervals,
+} from '../../modules/reservations/reservations';
 import type { ServerContext } from '../../ServerContext';
 
 /** Returns the stay from the car's entry until now, with what reservations and earlier payments already cover. */
 export async function loadStay(
   tables: Tables,
   session: ParkingSessionRow,
-  now: Date
+  now: Date,
+  knownReservations?: ReservationRow[]
 ): Promise<Stay> {
+  const reservations =
+    knownReservations ??
+    (await listSessionReservations(tables, session.lotId, [session]));
   return {
     startMs: session.entryAt.getTime(),
     endMs: now.getTime(),
-    reservedIntervals: await listReservedIntervals(tables, session),
+    reservedIntervals: selectReservedIntervals(reservations, session),
     settledYen: await sumSettledYen(tables, session),
   };
 }
@@ -35,10 +47,13 @@ export async function loadStay(
 /** Returns null while the fee is fixed: during and after payment, and after the session ends. */
 async function loadAccruingStay(
   { store, clock }: ServerContext,
-  session: ParkingSessionRow
+  session: ParkingSessionRow,
+  knownReservations?: ReservationRow[]
 ): Promise<Stay | null> {
   const isAccruing = session.status === 'open' || session.status === 'quoted';
-  return isAccruing ? loadStay(store, session, clock.now()) : null;
+  return isAccruing
+    ? loadStay(store, session, clock.now(), knownReservations)
+    : null;
 }
 
 function toParkingSession(
@@ -59,17 +74,39 @@ function toParkingSession(
   };
 }
 
-/** Adds the fee so far to an unpaid session. knownLot saves a query when the caller has it. */
+/** Adds the fee so far to an unpaid session. */
 export async function describeSession(
   context: ServerContext,
-  session: ParkingSessionRow,
-  knownLot?: LotRow
+  session: ParkingSessionRow
 ): Promise<ParkingSession> {
-  const lot = knownLot ?? (await getLot(context.store, session.lotId));
+  const lot = await getLot(context.store, session.lotId);
   return toParkingSession(
     session,
     lot,
     await loadAccruingStay(context, session)
+  );
+}
+
+/** Reads the reservations of all the lot's sessions in one query. */
+export async function describeCurrentSessions(
+  context: ServerContext,
+  lotId: string
+): Promise<ParkingSession[]> {
+  const lot = await getLot(context.store, lotId);
+  const sessions = await listCurrentSessions(context.store, lotId);
+  const reservations = await listSessionReservations(
+    context.store,
+    lotId,
+    sessions
+  );
+  return Promise.all(
+    sessions.map(async (session) =>
+      toParkingSession(
+        session,
+        lot,
+        await loadAccruingStay(context, session, reservations)
+      )
+    )
   );
 }
 

@@ -40,15 +40,17 @@ async function recordSuccess(
   { payment, purchase }: LockedPayment
 ): Promise<PaymentRow> {
   const paidAt = context.clock.now();
-  const paidPayment = await updatePayment(context, transaction, payment, {
+  const changes: Partial<PaymentRow> = {
     ...(await purchase.complete?.()),
     status: 'succeeded',
     paidAt,
     pointsEarned: payment.earnsPoints ? calculatePoints(payment.netYen) : 0,
     actionUrl: null,
     reconcileAt: null,
-  });
+  };
+  const paidPayment = { ...payment, ...changes };
   await Promise.all([
+    updatePayment(context, transaction, payment, changes),
     consumeTickets(transaction, paidPayment),
     changePaymentPoints(context, transaction, paidPayment, 'credit'),
     issueReceipt(transaction, paidPayment, context.config.issuer, paidAt),

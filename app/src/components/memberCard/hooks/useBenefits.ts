@@ -1,14 +1,15 @@
-import type { LocatedBenefit, Page } from '@komadome/core';
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useApiQuery } from '../../../hooks/useApiQuery';
 import {
   useDevicePosition,
   type DevicePosition,
 } from '../../../hooks/useDevicePosition';
+import {
+  usePagedApiQuery,
+  type PagedQuery,
+} from '../../../hooks/usePagedApiQuery';
 
-interface Benefits {
-  query: UseQueryResult<Page<LocatedBenefit>>;
+interface Benefits extends PagedQuery<'listBenefits'> {
   location: DevicePosition;
 }
 
@@ -19,10 +20,10 @@ export function useBenefits(): Benefits {
   if (location.position && !origin) {
     setOrigin(location.position);
   }
-  const query = useApiQuery(
+  const pagedQuery = usePagedApiQuery(
     'listBenefits',
     { query: { lat: origin?.lat, lng: origin?.lng } },
     { placeholderData: keepPreviousData }
   );
-  return { query, location };
+  return { ...pagedQuery, location };
 }

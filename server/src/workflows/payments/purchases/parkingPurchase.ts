@@ -16,6 +16,7 @@ import {
   getOwnQuote,
   reissueQuote,
 } from '../../../modules/parkingSessions/quotes';
+import { trackStay } from '../../../modules/parkingSessions/trackedStays';
 import { getUsableTickets } from '../../../modules/tickets/ticketUsage';
 import type { ServerContext } from '../../../ServerContext';
 import {
@@ -76,11 +77,15 @@ export async function prepareParkingPurchase(
     now
   );
   const { feeYen, feeLineItems } = quote;
-  await updateSession(context, transaction, session, {
-    status: 'paying',
-    feeYen,
-    feeLineItems,
-  });
+  await Promise.all([
+    updateSession(context, transaction, session, {
+      status: 'paying',
+      feeYen,
+      feeLineItems,
+    }),
+    // The machine requested the quote, so nothing has added this stay to the user's listSessions yet.
+    machineLotId && trackStay(transaction, user.id, session.stayId, now),
+  ]);
   return {
     context: 'parking',
     references: { sessionId, quoteVersion, lotId: lot.id },
