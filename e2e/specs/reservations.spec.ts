@@ -145,6 +145,15 @@ for (const language of LANGUAGES) {
     await expect(
       phone.page.getByRole('heading', { name: LOT_NAME })
     ).toBeVisible();
+    await phone.press(t('map.detail.reserve'), { exact: true });
+    await expect(getRadio(phone, '18:00')).toBeEnabled();
+    await getRadio(phone, '12–18').click();
+    await expect(getRadio(phone, '17:30')).toContainText(
+      t('reservations.time.taken')
+    );
+    await expect(getRadio(phone, '16:00')).toBeDisabled();
+    await phone.auditScreen('reservation-time-today');
+    await phone.press(t('common.back'));
     await phone.press(t('common.back'));
 
     await getRadio(phone, t('reservations.past.label')).click();

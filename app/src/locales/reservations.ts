@@ -38,7 +38,7 @@ export const reservations = defineMessages({
       bookAgain: 'Book again',
     },
     cancel: {
-      title: 'Cancel this reservation?',
+      title: 'Cancel this booking?',
       refund: {
         title: 'Full refund: {{amount}}',
         message: 'It goes back to the method you paid with.',
@@ -94,8 +94,8 @@ export const reservations = defineMessages({
       continue: 'Continue',
     },
     review: {
-      title: 'Confirm and pay',
-      price: 'Reservation price',
+      title: 'Confirm',
+      price: 'To pay',
       freeCancellation: 'Free to cancel until {{time}}.\nNo refund after that.',
       noRefund:
         'This starts in less than 1 hour, so there is no refund if you cancel.',
@@ -140,7 +140,7 @@ export const reservations = defineMessages({
       bookAgain: 'もう一度予約',
     },
     cancel: {
-      title: 'この予約をキャンセルしますか？',
+      title: 'キャンセルしますか？',
       refund: {
         title: '全額返金 {{amount}}',
         message: 'ご利用のお支払い方法に返金します。',
@@ -164,7 +164,7 @@ export const reservations = defineMessages({
     },
     lot: {
       search: '目的地',
-      searchPlaceholder: '駅名・住所で検索',
+      searchPlaceholder: '駅名・住所',
       clearSearch: '検索をクリア',
       nearDevice: '現在地周辺の予約できる駐車場',
       nearPlace: '{{place}}周辺の予約できる駐車場',

@@ -143,6 +143,16 @@ test('a second attempt after a timeout reuses the idempotency key', async () => 
   expect(paymentGateway.calls[1]).toEqual(paymentGateway.calls[0]);
 });
 
+test('Back is blocked while the payment request is in flight', async () => {
+  const { paymentGateway } = await openShop({ path: '/1100' });
+  paymentGateway.paymentResults.push(new Promise(() => {}));
+  await press('Pay ¥1,100');
+
+  await press('Back');
+
+  expect(getPayButton()).toBeBusy();
+});
+
 test('Retry refills a typed amount', async () => {
   const { paymentGateway } = await openShop();
   paymentGateway.paymentResults.push(DECLINED_PAYMENT);

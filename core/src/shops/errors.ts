@@ -7,6 +7,6 @@ export const shopErrors = {
   shop_amount_invalid: {
     status: 400,
     en: 'Enter a whole amount from ¥1 to ¥500,000.',
-    ja: '1円から500,000円までの金額を入力してください。',
+    ja: '1円から500,000円まで、1円単位で入力してください。',
   },
 };

@@ -2,6 +2,7 @@ import { toEpochMs } from '@komadome/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApiQuery';
+import { useBackGuard } from '../../hooks/useBackGuard';
 import type { ScreenProps } from '../../types/navigation';
 import { QueryBoundary, Screen } from '../common';
 import { LotStep } from './components/lotStep/LotStep';
@@ -24,7 +25,9 @@ export function NewReservationScreen({
   const [lotId, setLotId] = useState(params.lotId ?? null);
   const [place, setPlace] = useState<SearchPlace | null>(null);
   const stepWithLot = initialWindow ? 'review' : 'time';
-  const { step, openStep } = useBookingSteps(lotId ? stepWithLot : 'lot');
+  const { step, hasPreviousStep, openStep, openPreviousStep } = useBookingSteps(
+    lotId ? stepWithLot : 'lot'
+  );
   const lotQuery = useApiQuery(
     'getLot',
     { params: { id: lotId ?? '' } },
@@ -35,6 +38,7 @@ export function NewReservationScreen({
     step === 'review' ? lotId : null,
     selection
   );
+  useBackGuard(hasPreviousStep && !checkout.isSubmitting, openPreviousStep);
 
   if (step === 'lot') {
     return (

@@ -10,7 +10,7 @@ import {
   Banner,
   Button,
   EmptyState,
-  LoadingState,
+  PagedListFooter,
   QueryBoundary,
   Screen,
   screenContentStyle,
@@ -51,7 +51,7 @@ export function ReservationsScreen({
         value={group}
         onChange={setGroup}
       />
-      {query.isError && (
+      {query.isRefetchError && (
         <Banner tone="warning" message={t('reservations.stale')} />
       )}
     </View>
@@ -91,7 +91,7 @@ export function ReservationsScreen({
               />
             }
             ListFooterComponent={
-              query.isFetchingNextPage ? <LoadingState /> : null
+              group === 'past' ? <PagedListFooter query={query} /> : null
             }
             onEndReached={group === 'past' ? loadNextPage : undefined}
             contentContainerStyle={[screenContentStyle, styles.spaced]}

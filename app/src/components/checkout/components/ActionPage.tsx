@@ -1,9 +1,16 @@
 import type { MethodKind } from '@komadome/core';
+import { useIsFocused } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useClientConfig } from '../../../hooks/useClientConfig';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -31,6 +38,8 @@ export function ActionPage({ url, methodKind, onClose }: Props): ReactNode {
   const formatter = useFormatter();
   const { linkHandler, views } = useServices();
   const { bottom } = useSafeAreaInsets();
+  // A native Modal stays in front when another screen covers its own.
+  const isFocused = useIsFocused();
   const returnUrl = useClientConfig()?.paymentReturnUrl;
   const [failure, setFailure] = useState<'load' | 'appMissing' | null>(null);
   const title =
@@ -56,42 +65,55 @@ export function ActionPage({ url, methodKind, onClose }: Props): ReactNode {
 
   return (
     <Modal
+      visible={isFocused}
+      backdropColor={colors.background}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
     >
       <View style={[styles.page, { paddingBottom: bottom }]}>
-        <StackHeader
-          title={title}
-          leading={
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          }
-        />
-        {failure === 'appMissing' && (
-          <Banner tone="error" message={t('checkout.action.appMissing')} />
-        )}
-        {failure === 'load' ? (
-          <EmptyState
-            icon={WifiOff}
-            tone="warning"
-            title={t('checkout.action.loadFailed')}
-            message={t('common.connectionHint')}
-          >
-            <Button
-              label={t('common.retry')}
-              variant="secondary"
-              onPress={() => setFailure(null)}
-            />
-          </EmptyState>
-        ) : (
-          <views.WebPageView
-            source={{ uri: url }}
-            label={title}
-            shouldLoadUrl={shouldLoadUrl}
-            onLoadError={() => setFailure('load')}
+        {/* Android does not resize an edge-to-edge Modal for the keyboard. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={Platform.OS === 'android'}
+          style={styles.page}
+        >
+          <StackHeader
+            title={title}
+            leading={
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            }
           />
-        )}
+          {failure === 'appMissing' && (
+            <Banner tone="error" message={t('checkout.action.appMissing')} />
+          )}
+          {failure === 'load' ? (
+            <EmptyState
+              icon={WifiOff}
+              tone="warning"
+              title={t('checkout.action.loadFailed')}
+              message={t('common.connectionHint')}
+            >
+              <Button
+                label={t('common.retry')}
+                variant="secondary"
+                onPress={() => setFailure(null)}
+              />
+            </EmptyState>
+          ) : (
+            <views.WebPageView
+              source={{ uri: url }}
+              label={title}
+              shouldLoadUrl={shouldLoadUrl}
+              onLoadError={() => setFailure('load')}
+            />
+          )}
+        </KeyboardAvoidingView>
       </View>
     </Modal>
   );

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import uuid from 'react-native-uuid';
 import { useInvalidateRoutes } from '../../../hooks/useApiQuery';
+import { useBackGuard } from '../../../hooks/useBackGuard';
 import { useServices } from '../../../providers/ServicesContext';
 import type { PaymentOrder } from '../../../services/PaymentGateway';
 import { hasErrorCode, isRefusal } from '../../../services/RequestError';
@@ -23,8 +24,8 @@ export function usePaymentSubmission(): UseMutationResult<
   const invalidateRoutes = useInvalidateRoutes();
   const [screenKey] = useState(() => uuid.v4());
 
-  return useMutation({
-    async mutationFn(order) {
+  const mutation = useMutation({
+    async mutationFn(order: PaymentOrder) {
       const isParking = order.context === 'parking';
       const idempotencyKey = isParking
         ? buildParkingIdempotencyKey(order)
@@ -54,4 +55,7 @@ export function usePaymentSubmission(): UseMutationResult<
       }
     },
   });
+  // Reopening the screen would create another idempotency key.
+  useBackGuard(mutation.isPending);
+  return mutation;
 }

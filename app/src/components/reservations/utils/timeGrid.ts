@@ -76,16 +76,17 @@ export function listPeriods(
   );
 }
 
-/** Returns the period of the selected start, or else the morning or the first later period that has not passed. */
-export function getInitialPeriodIndex({
-  dayStartMs,
-  earliestStartMs,
-  latestStartMs,
-  window,
-}: GridSelection): number {
-  const startMs = Math.min(
-    Math.max(window?.startMs ?? dayStartMs + PERIOD_MS, earliestStartMs),
-    latestStartMs
+/** Returns the period of the selected start, or else the first with a free slot. The period before 06:00 comes last. */
+export function getInitialPeriodIndex(
+  periods: GridSlot[][],
+  window: TimeInterval | null
+): number {
+  const selectedIndex = periods.findIndex((slots) =>
+    slots.some(({ startMs }) => startMs === window?.startMs)
   );
-  return Math.floor((startMs - dayStartMs) / PERIOD_MS);
+  const freeIndex = periods.findIndex(
+    (slots, index) =>
+      index > 0 && slots.some(({ state }) => !isChoiceDisabled(state))
+  );
+  return selectedIndex >= 0 ? selectedIndex : Math.max(freeIndex, 0);
 }

@@ -2,39 +2,27 @@ import { formatYen, type Reservation } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../../hooks/useFormatter';
-import {
-  AppText,
-  Banner,
-  Button,
-  ConfirmDialog,
-  Dialog,
-} from '../../../common';
+import { AppText, Banner, Button, Dialog, ErrorBanner } from '../../../common';
 import { useCancellation } from '../../hooks/useCancellation';
+import { formatWindowTimes } from '../../utils/formatWindowTimes';
 
 interface Props {
   reservation: Reservation;
   onClose(): void;
 }
 
+/** Every state renders the same Dialog, because iOS cannot present one Modal while it dismisses another. */
 export function CancellationDialog({ reservation, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const {
-    outcome,
-    cancelledReservation,
-    isPending,
-    error,
-    confirmCancellation,
-  } = useCancellation(reservation);
+  const cancellation = useCancellation(reservation);
+  const { outcome, cancelledReservation } = cancellation;
 
   function renderNotice(title: string, message: string): ReactNode {
     return (
-      <Dialog
-        title={title}
-        onClose={onClose}
-        footer={<Button label={t('common.done')} onPress={onClose} />}
-      >
-        <AppText>{message}</AppText>
+      <Dialog title={title} onClose={onClose}>
+        <AppText role="alert">{message}</AppText>
+        <Button label={t('common.done')} onPress={onClose} />
       </Dialog>
     );
   }
@@ -56,36 +44,43 @@ export function CancellationDialog({ reservation, onClose }: Props): ReactNode {
       formatter.formatError('reservation_started')
     );
   }
+  const { lotName, lotNameEn, startAt, endAt, priceYen } = reservation;
+  const amount = formatYen(priceYen);
   const isRefundLost = outcome === 'noRefund';
   return (
-    <ConfirmDialog
-      title={t('reservations.cancel.title')}
-      message={[
-        formatter.localize(reservation.lotName, reservation.lotNameEn),
-        formatter.formatDatedTimeRange(reservation.startAt, reservation.endAt),
-      ].join('\n')}
-      confirmLabel={t(
-        isRefundLost
-          ? 'reservations.cancel.confirmWithoutRefund'
-          : 'reservations.cancel.confirm'
-      )}
-      cancelLabel={t('reservations.cancel.keep')}
-      isDestructive
-      needsConnection
-      isLoading={isPending}
-      error={error}
-      onConfirm={confirmCancellation}
-      onCancel={onClose}
-    >
+    <Dialog title={t('reservations.cancel.title')} onClose={onClose}>
+      <AppText color="textSecondary">
+        {[
+          formatter.localize(lotName, lotNameEn),
+          formatter.formatDateWithWeekday(startAt),
+          formatWindowTimes(t, startAt, endAt),
+        ].join('\n')}
+      </AppText>
       <Banner
         tone={isRefundLost ? 'warning' : 'success'}
-        title={t(`reservations.cancel.${outcome}.title`, {
-          amount: formatYen(reservation.priceYen),
-        })}
-        message={t(`reservations.cancel.${outcome}.message`, {
-          amount: formatYen(reservation.priceYen),
-        })}
+        title={t(`reservations.cancel.${outcome}.title`, { amount })}
+        message={t(`reservations.cancel.${outcome}.message`, { amount })}
       />
-    </ConfirmDialog>
+      <ErrorBanner error={cancellation.error} />
+      <Button
+        // A press that began under the earlier terms must not confirm these.
+        key={outcome}
+        label={t(
+          isRefundLost
+            ? 'reservations.cancel.confirmWithoutRefund'
+            : 'reservations.cancel.confirm'
+        )}
+        variant="destructive"
+        needsConnection
+        isLoading={cancellation.isPending}
+        onPress={cancellation.confirmCancellation}
+      />
+      <Button
+        label={t('reservations.cancel.keep')}
+        variant="secondary"
+        isDisabled={cancellation.isPending}
+        onPress={onClose}
+      />
+    </Dialog>
   );
 }

@@ -71,8 +71,8 @@ export function ChoiceTile({
 const styles = StyleSheet.create({
   tile: {
     justifyContent: 'center',
-    minHeight: 48,
-    padding: spacing.xs,
+    paddingVertical: 2,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderColor: colors.surface,
     borderRadius: radii.chip,

@@ -52,6 +52,7 @@ export function PeriodSelector({
             color={index === selectedIndex ? 'text' : 'textSecondary'}
             isBold
             isCentered
+            maxFontSizeMultiplier={1.3}
           >
             {t('reservations.time.hourRange', {
               from: index * PERIOD_HOURS,
@@ -72,15 +73,13 @@ export function PeriodSelector({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: radii.chip,
     backgroundColor: colors.surface,
   },
   period: {
-    flexGrow: 1,
-    minWidth: '24.9%',
+    flex: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.chip,
   },
   selected: { backgroundColor: colors.border },

@@ -22,10 +22,10 @@ interface Props {
 export function StartTimePicker({ selection, freeSlots }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const [periodIndex, setPeriodIndex] = useState(
-    getInitialPeriodIndex(selection)
-  );
   const periods = listPeriods(selection, freeSlots);
+  const [periodIndex, setPeriodIndex] = useState(
+    getInitialPeriodIndex(periods, selection.window)
+  );
   return (
     <Section
       title={t('reservations.time.start')}
