@@ -26,12 +26,12 @@ export function ExitDeadlineBanner({
   return (
     <View accessible role="timer" style={styles.banner}>
       <Timer size={20} color={colors.warning} />
-      <AppText color="warning" isBold isCentered>
+      <AppText color="warning" isBold isCentered style={styles.text}>
         {t('checkout.result.leaveBy', {
           time: formatter.formatTime(exitDeadline),
         })}
       </AppText>
-      <AppText variant="small" color="warning">
+      <AppText variant="small" color="warning" style={styles.text}>
         {t('checkout.result.timeLeft', { time })}
       </AppText>
     </View>
@@ -50,4 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     backgroundColor: colors.warningTint,
   },
+  text: { flexShrink: 1 },
 });
