@@ -59,6 +59,8 @@ export function createFakeDeviceServices(
         appVersion: '0.1.0',
       }),
       getLanguageTag: () => device.state.languageTag,
+      getTextScale: () => device.state.textScale,
+      subscribeToTextScale: device.changes.subscribe,
     },
     clipboardWriter: {
       copyText: (clipboardText) => device.update({ clipboardText }),

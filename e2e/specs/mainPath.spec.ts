@@ -60,9 +60,8 @@ for (const storage of ['postgres', 'memory']) {
       ).toBeVisible();
       await press('Done');
       await app.getByRole('tab', { name: 'Card' }).click();
-      await expect(app.getByRole('tab', { name: 'Card' })).toHaveAttribute(
-        'aria-selected',
-        'true'
+      await expect(app.getByText('Points balance').locator('..')).toHaveText(
+        /\D11\s?pt$/
       );
     });
   });

@@ -3,7 +3,7 @@ import { startTestServer } from '../../dev/testing/startTestServer';
 import { Phone } from './Phone';
 
 /** Each test's server clock starts on this Monday afternoon and runs at normal speed. */
-export const SERVER_START_TIME = new Date('2027-02-01T14:20:00+09:00');
+const SERVER_START_TIME = new Date('2027-02-01T14:20:00+09:00');
 
 /** Chromium reports every refused or failed request, and tests cause those on purpose. */
 const EXPECTED_ERROR_PATTERN = /^Failed to load resource|^WebSocket connection/;

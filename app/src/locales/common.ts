@@ -17,6 +17,7 @@ export const common = defineMessages({
     loadFailed: "Couldn't load this",
     openSettings: 'Open Settings',
     turnOnLocation: 'Turn on location',
+    turnOnPreciseLocation: 'Turn on precise location',
     locating: 'Finding your location…',
     discard: {
       title: 'Discard what you entered?',
@@ -59,6 +60,7 @@ export const common = defineMessages({
     loadFailed: '読み込めませんでした',
     openSettings: '設定を開く',
     turnOnLocation: '位置情報をオンにする',
+    turnOnPreciseLocation: '正確な位置情報をオンにする',
     locating: '現在地を確認しています…',
     discard: {
       title: '入力内容を破棄しますか？',

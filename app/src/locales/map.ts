@@ -54,7 +54,6 @@ export const map = defineMessages({
       unavailableTitle: "Can't find your location",
       unavailableMessage:
         "Check that your phone's location services are on, or move to an open area.",
-      usePrecise: 'Turn on precise location',
     },
     list: {
       title: '{{number}} in this area',
@@ -181,7 +180,6 @@ export const map = defineMessages({
       unavailableTitle: '現在地を取得できません',
       unavailableMessage:
         '端末の位置情報サービスがオンか確認するか、見通しのよい場所でお試しください。',
-      usePrecise: '正確な位置情報をオンにする',
     },
     list: {
       title: 'このエリアに{{number}}件',

@@ -30,7 +30,6 @@ export const parking = defineMessages({
       note: "Your location may be off. Check the lot's name on its sign.",
       question: 'Are you parked at {{lot}}?',
       confirm: 'Yes, this lot',
-      usePrecise: 'Turn on precise location',
     },
     stall: {
       label: 'Stall number',
@@ -89,7 +88,6 @@ export const parking = defineMessages({
       note: '位置情報がずれている可能性があります。看板の駐車場名をご確認ください。',
       question: '「{{lot}}」に駐車していますか？',
       confirm: 'はい、この駐車場です',
-      usePrecise: '正確な位置情報をオンにする',
     },
     stall: {
       label: '車室番号',

@@ -96,9 +96,12 @@ export function AuthProvider({
         signOutReason,
       }));
       queryClient.clear();
-      await authTokenStore.deleteToken();
+      await Promise.all([
+        authTokenStore.deleteToken(),
+        offlineCache.removeItem(CACHE_KEYS.queries),
+      ]);
     },
-    [apiClient, authTokenStore, queryClient]
+    [apiClient, authTokenStore, offlineCache, queryClient]
   );
 
   useEffect(

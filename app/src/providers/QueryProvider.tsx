@@ -6,7 +6,7 @@ import {
   type PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
-import type { OfflineCache } from '../services/OfflineCache';
+import { CACHE_KEYS, type OfflineCache } from '../services/OfflineCache';
 import { useServices } from './ServicesContext';
 
 /** Spread into a query's options to keep its data across launches. No other query is stored. */
@@ -36,7 +36,7 @@ function createProviderProps(
     persistOptions: {
       persister: createAsyncStoragePersister({
         storage: offlineCache,
-        key: 'queries',
+        key: CACHE_KEYS.queries,
       }),
       buster: CACHE_FORMAT_VERSION,
       maxAge: 365 * DAY_MS,

@@ -9,6 +9,7 @@ export interface OfflineCache {
 export const CACHE_KEYS = {
   installationId: 'installationId',
   user: 'user',
+  queries: 'queries',
   language: 'language',
   deviceClockErrorMs: 'deviceClockErrorMs',
 };

@@ -35,6 +35,8 @@ export type RootStackParamList = {
   PayParking: {
     lotId: string;
     stallNo: string;
+    /** The tracked parking session, so that another car in the same stall is never quoted. */
+    sessionId?: string;
     quote?: Quote;
     ticketIds?: string[];
   };

@@ -66,6 +66,16 @@ test('an expired quote is not renewed after the car left, because the stall can 
   expect(api.listRequests('createQuote')).toHaveLength(1);
 });
 
+test('Pay now on an outdated Home does not quote the next car in the stall', async () => {
+  const { api, stallServer } = await renderParkedApp();
+  stallServer.recordExit();
+
+  await press('Pay now');
+
+  expect(getErrorText('session_ended')).toBeVisible();
+  expect(api.listRequests('createQuote')).toEqual([]);
+});
+
 test('a cash payment at the machine removes the Pay button', async () => {
   const { stallServer } = await openPayParking();
   stallServer.recordCashPayment();

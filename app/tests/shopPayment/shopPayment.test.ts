@@ -143,6 +143,23 @@ test('a second attempt after a timeout reuses the idempotency key', async () => 
   expect(paymentGateway.calls[1]).toEqual(paymentGateway.calls[0]);
 });
 
+test('rescanning after a timeout reuses the unresolved idempotency key', async () => {
+  const { device, paymentGateway } = await openShop({ path: '/1100' });
+  paymentGateway.paymentResults.push(
+    new ConnectionError('timeout'),
+    DECLINED_PAYMENT
+  );
+  await press('Pay ¥1,100');
+  await press('Back');
+
+  await applyChange(() =>
+    device.incomingLinks.emit('komadome://shop/kissa/1100')
+  );
+  await press('Pay ¥1,100');
+
+  expect(paymentGateway.calls[1]).toEqual(paymentGateway.calls[0]);
+});
+
 test('Back is blocked while the payment request is in flight', async () => {
   const { paymentGateway } = await openShop({ path: '/1100' });
   paymentGateway.paymentResults.push(new Promise(() => {}));

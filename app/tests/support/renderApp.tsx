@@ -28,7 +28,7 @@ const FAKE_VIEWS = Object.fromEntries(
 );
 
 /** Lets requests, their renders and the requests that follow from those finish, without moving the clock. */
-export async function flushUpdates() {
+async function flushUpdates() {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round++) {
     await act(() => jest.advanceTimersByTimeAsync(0));
   }

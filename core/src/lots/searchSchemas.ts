@@ -16,7 +16,7 @@ import { lotSchema, lotTypeSchema } from './schemas';
 
 /** GET /lots returns clusters only when more lots than this match. */
 export const MAX_UNCLUSTERED_LOT_COUNT = 150;
-export const MAX_ESTIMATE_DAYS = 31;
+const MAX_ESTIMATE_DAYS = 31;
 
 const boundingBoxQuerySchema = z
   .string('invalid_bbox')

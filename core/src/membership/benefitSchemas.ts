@@ -14,7 +14,6 @@ export const benefitInputSchema = z.object({
   /** The partner facility that gives the benefit; null when every facility does. */
   lotId: slugSchema.nullable().default(null),
 });
-export type BenefitInput = z.infer<typeof benefitInputSchema>;
 
 export const benefitSchema = benefitInputSchema.extend({ id: slugSchema });
 export type Benefit = z.infer<typeof benefitSchema>;

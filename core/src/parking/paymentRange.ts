@@ -6,7 +6,7 @@ import {
 import type { UserTier } from '../schema';
 
 export const NEARBY_RADIUS_METERS = 300;
-export const MAX_RELIABLE_ACCURACY_METERS = 100;
+const MAX_RELIABLE_ACCURACY_METERS = 100;
 
 /** Returns why a user of this tier at position may not pay at lot, or null when they may. */
 export function findPaymentRangeError(

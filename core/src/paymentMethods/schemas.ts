@@ -18,12 +18,11 @@ export const cardBrandSchema = z.enum([
   'amex',
   'diners',
 ]);
-export const cardFundingSchema = z.enum(['credit', 'debit', 'prepaid']);
+const cardFundingSchema = z.enum(['credit', 'debit', 'prepaid']);
 export const paymentContextSchema = z.enum(['parking', 'shop', 'reservation']);
 export type WalletKind = z.infer<typeof walletKindSchema>;
 export type MethodKind = z.infer<typeof methodKindSchema>;
 export type CardBrand = z.infer<typeof cardBrandSchema>;
-export type CardFunding = z.infer<typeof cardFundingSchema>;
 export type PaymentContext = z.infer<typeof paymentContextSchema>;
 
 /** What payments and receipts record of a method. */

@@ -27,7 +27,6 @@ export const reversalReasonSchema = z.enum([
   'late_success',
 ]);
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
-export type RefundStatus = z.infer<typeof refundStatusSchema>;
 export type ReversalReason = z.infer<typeof reversalReasonSchema>;
 
 /** What was paid for, as it was when the payment started. */

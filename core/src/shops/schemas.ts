@@ -8,7 +8,7 @@ export const MAX_SHOP_AMOUNT_YEN = 500_000;
 const TYPED_AMOUNT_PATTERN = /^[¥\\]?\s*(\d+|\d{1,3}(?:,\d{3})+)\s*円?$/;
 
 /** Parses an amount as people type it, such as "１，２５０", "¥1,250" or "1250円". Returns null for anything else. */
-export function parseYenAmount(input: string): number | null {
+function parseYenAmount(input: string): number | null {
   const digits = TYPED_AMOUNT_PATTERN.exec(input.normalize('NFKC').trim())?.[1];
   return digits === undefined ? null : Number(digits.replace(/,/g, ''));
 }

@@ -41,7 +41,7 @@ function createTicketListSchema(
 export const ticketIdsSchema = createTicketListSchema(idSchema);
 export const ticketCodesSchema = createTicketListSchema(ticketCodeSchema);
 
-export const ticketValueSchema = z
+const ticketValueSchema = z
   .object({
     valueYen: yenSchema.min(1).nullable().default(null),
     valueMinutes: z.int().min(1).max(10_080).nullable().default(null),

@@ -7,7 +7,7 @@ import {
 import { DEV_ADMIN_API_KEY } from '../../testData';
 import { API_URL } from '../apiUrl';
 
-export const callAsAdmin = createApiCaller(API_URL, DEV_ADMIN_API_KEY);
+const callAsAdmin = createApiCaller(API_URL, DEV_ADMIN_API_KEY);
 
 const apiKeys = new Map<string, string>();
 

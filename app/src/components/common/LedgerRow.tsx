@@ -5,7 +5,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTextRelativeWidth } from '../../hooks/useTextRelativeWidth';
 import { colors, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -48,12 +49,10 @@ export function LedgerRow({
   onPress,
   action,
 }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const hasIconSpace = useTextRelativeWidth() >= MIN_ICON_WINDOW_WIDTH;
   const content = (
     <>
-      {width / fontScale >= MIN_ICON_WINDOW_WIDTH && (
-        <IconTile icon={icon} color={iconColor} />
-      )}
+      {hasIconSpace && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText isBold numberOfLines={3} style={styles.title}>

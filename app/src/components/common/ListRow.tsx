@@ -2,11 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextRelativeWidth } from '../../hooks/useTextRelativeWidth';
 import { colors, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { SelectionIndicator, type Selection } from './SelectionIndicator';
 import { Touchable } from './Touchable';
+
+/** With larger text, the title needs the icon's space. */
+const MIN_ICON_WINDOW_WIDTH = 240;
 
 interface Props {
   title: string;
@@ -38,15 +42,15 @@ export function ListRow({
   onPress,
   isDisabled,
 }: Props): ReactNode {
+  const hasIconSpace = useTextRelativeWidth() >= MIN_ICON_WINDOW_WIDTH;
+  const tile =
+    leading ??
+    (icon && (
+      <IconTile icon={icon} color={isDisabled ? 'textSecondary' : iconColor} />
+    ));
   const content = (
     <>
-      {leading ??
-        (icon && (
-          <IconTile
-            icon={icon}
-            color={isDisabled ? 'textSecondary' : iconColor}
-          />
-        ))}
+      {hasIconSpace && tile}
       <View style={styles.body}>
         <View style={styles.text}>
           <AppText isBold color={isDisabled ? 'textSecondary' : titleColor}>

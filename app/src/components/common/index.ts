@@ -16,6 +16,7 @@ export { IconTile } from './IconTile';
 export { LedgerRow, PAYMENT_CONTEXT_ICONS } from './LedgerRow';
 export { ListGroup, ListGroupItem } from './ListGroup';
 export { ListRow } from './ListRow';
+export { LocationAccessButton } from './LocationAccessButton';
 export { Logo } from './Logo';
 export { LOT_STATUS_COLORS, LotStatusBadge } from './LotStatusBadge';
 export { PagedListFooter } from './PagedListFooter';

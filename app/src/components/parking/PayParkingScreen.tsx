@@ -5,9 +5,14 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { hasErrorCode } from '../../services/RequestError';
 import type { ScreenProps } from '../../types/navigation';
 import { MethodSection } from '../checkout';
-import { Banner, ErrorState, LoadingState, Screen } from '../common';
+import {
+  Banner,
+  ErrorState,
+  LoadingState,
+  Screen,
+  LocationAccessButton,
+} from '../common';
 import { FeeBreakdown } from './components/FeeBreakdown';
-import { LocationAccessButton } from './components/LocationAccessButton';
 import { PayFooter } from './components/PayFooter';
 import { QuotePanel } from './components/QuotePanel';
 import { RangeRefusal } from './components/RangeRefusal';
@@ -78,7 +83,7 @@ export function PayParkingScreen({
       footer={
         <>
           <PayFooter quote={quote} checkout={checkout} />
-          <LocationAccessButton range={checkout.range} />
+          <LocationAccessButton permission={checkout.range.missingPermission} />
         </>
       }
     >

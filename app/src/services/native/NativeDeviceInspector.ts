@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import {
   getModel,
   getSystemVersion,
@@ -19,5 +19,14 @@ export class NativeDeviceInspector implements DeviceInspector {
   /** iOS chooses among the app's localisations, so Japanese depends on ja.lproj. */
   getLanguageTag(): string {
     return new Intl.DateTimeFormat().resolvedOptions().locale;
+  }
+
+  getTextScale(): number {
+    return Dimensions.get('window').fontScale;
+  }
+
+  subscribeToTextScale(onChange: () => void): () => void {
+    const subscription = Dimensions.addEventListener('change', onChange);
+    return () => subscription.remove();
   }
 }

@@ -46,7 +46,10 @@ export function useMethodSelection(
   const query = usePaymentMethods();
   const methods = query.data?.items;
   const [selectedId, selectMethod] = useState<string | null>(null);
-  useAddedItem(methods, ({ id }) => selectMethod(id));
+  // A cached list may lack a method from another device, which must not replace the default.
+  useAddedItem(query.isFetchedAfterMount ? methods : undefined, ({ id }) =>
+    selectMethod(id)
+  );
 
   const options = (methods ?? [])
     .filter((method) => isBrandAccepted(method, context))

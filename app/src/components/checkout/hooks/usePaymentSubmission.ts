@@ -1,6 +1,6 @@
 import { buildParkingIdempotencyKey } from '@komadome/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef } from 'react';
 import uuid from 'react-native-uuid';
 import { useInvalidateRoutes } from '../../../hooks/useApiQuery';
 import { useBackGuard } from '../../../hooks/useBackGuard';
@@ -12,7 +12,7 @@ import { PAYMENT_DEPENDENT_ROUTES } from '../utils/paymentRoutes';
 
 /**
  * Sends a payment and replaces the calling screen with Result. After any error it is safe to send again,
- * because every attempt from one screen uses the same idempotency key.
+ * because every attempt uses the same idempotency key until the outcome is known.
  */
 export function usePaymentSubmission(): UseMutationResult<
   void,
@@ -22,14 +22,24 @@ export function usePaymentSubmission(): UseMutationResult<
   const { paymentGateway } = useServices();
   const tracker = usePaymentTracker();
   const invalidateRoutes = useInvalidateRoutes();
-  const [screenKey] = useState(() => uuid.v4());
+  const screenKey = useRef(uuid.v4());
+
+  /** Takes over the key of an earlier screen's request while its outcome is unknown. */
+  async function getScreenKey(): Promise<string> {
+    const references = await tracker.listReleasedReferences();
+    const unresolved = references.find(
+      ({ kind, id }) => kind === 'idempotencyKey' && uuid.validate(id)
+    );
+    screenKey.current = unresolved?.id ?? screenKey.current;
+    return screenKey.current;
+  }
 
   const mutation = useMutation({
     async mutationFn(order: PaymentOrder) {
       const isParking = order.context === 'parking';
       const idempotencyKey = isParking
         ? buildParkingIdempotencyKey(order)
-        : screenKey;
+        : await getScreenKey();
       await tracker.holdReference({
         kind: 'idempotencyKey',
         id: idempotencyKey,

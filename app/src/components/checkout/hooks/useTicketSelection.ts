@@ -6,6 +6,7 @@ import {
 import { useState } from 'react';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useAuth } from '../../../providers/AuthProvider';
+import { PERSISTED_QUERY_OPTIONS } from '../../../providers/QueryProvider';
 import { useServices } from '../../../providers/ServicesContext';
 import { useAddedItem } from './useAddedItem';
 
@@ -37,7 +38,7 @@ export function useTicketSelection(
   const { data, error, isLoading, isFetchedAfterMount } = useApiQuery(
     'listTickets',
     {},
-    { enabled: isAvailable }
+    { ...PERSISTED_QUERY_OPTIONS, enabled: isAvailable }
   );
   const [chosenIds, setChosenIds] = useState(initialTicketIds);
 

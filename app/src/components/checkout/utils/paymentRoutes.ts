@@ -32,7 +32,16 @@ function replaceWith<Name extends ScreenName>(
 
 /** Returns the action that reopens the screen on which a failed payment started. */
 export function buildRetryAction(
-  { channel, context, lotId, shopId, grossYen, purchase, retryQuote }: Payment,
+  {
+    channel,
+    context,
+    lotId,
+    sessionId,
+    shopId,
+    grossYen,
+    purchase,
+    retryQuote,
+  }: Payment,
   { ticketIds, presetAmountYen }: RootStackParamList['PaymentResult']
 ): StackActionType {
   if (channel === 'machine') {
@@ -55,6 +64,7 @@ export function buildRetryAction(
     : replaceWith('PayParking', {
         lotId: String(lotId),
         stallNo: String(purchase.stallNo),
+        sessionId: sessionId ?? undefined,
         quote: retryQuote ?? undefined,
         ticketIds,
       });

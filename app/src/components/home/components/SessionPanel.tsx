@@ -33,7 +33,13 @@ function SessionAction({
       <Button
         label={t('parking.session.payNow')}
         needsConnection
-        onPress={() => navigation.navigate('PayParking', { lotId, stallNo })}
+        onPress={() =>
+          navigation.navigate('PayParking', {
+            lotId,
+            stallNo,
+            sessionId: id,
+          })
+        }
       />
     </>
   );

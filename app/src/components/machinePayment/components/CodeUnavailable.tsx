@@ -9,7 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { ConnectionError } from '../../../services/RequestError';
-import { Button, EmptyState, LoadingState } from '../../common';
+import {
+  Button,
+  EmptyState,
+  LoadingState,
+  LocationAccessButton,
+} from '../../common';
 import type { MachinePayment } from '../hooks/useMachinePayment';
 
 /** Explains why there is no code, and offers the way to get one. */
@@ -66,16 +71,7 @@ export function CodeUnavailable({
             : 'machinePayment.location.message'
         )}
       >
-        {!permission.isGranted && (
-          <Button
-            label={t(
-              permission.state === 'denied'
-                ? 'common.openSettings'
-                : 'common.turnOnLocation'
-            )}
-            onPress={permission.requestAccess}
-          />
-        )}
+        <LocationAccessButton permission={permission} variant="primary" />
       </EmptyState>
     );
   }

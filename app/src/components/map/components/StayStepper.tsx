@@ -1,11 +1,7 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { colors, radii, spacing } from '../../../theme';
-import { AppText, IconButton } from '../../common';
+import { Stepper } from '../../common';
 import type { PlannedStay } from '../hooks/usePlannedStay';
 
 const STEP_MINUTES = [
@@ -21,35 +17,19 @@ export function StayStepper({ stay }: { stay: PlannedStay }): ReactNode {
   const longerMinutes =
     STEP_MINUTES.find((minutes) => minutes > stay.minutes) ?? stay.minutes;
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon={Minus}
-        label={t('map.stay.shorter')}
-        isDisabled={shorterMinutes === stay.minutes}
-        onPress={() => stay.setMinutes(shorterMinutes)}
-        style={styles.button}
-      />
-      <View accessible aria-live="polite" style={styles.value}>
-        <AppText isBold isCentered>
-          {formatter.formatDuration(stay.endMs - stay.startMs)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t('map.stay.until', { time: formatter.formatTime(stay.endMs) })}
-        </AppText>
-      </View>
-      <IconButton
-        icon={Plus}
-        label={t('map.stay.longer')}
-        isDisabled={longerMinutes === stay.minutes}
-        onPress={() => stay.setMinutes(longerMinutes)}
-        style={styles.button}
-      />
-    </View>
+    <Stepper
+      value={formatter.formatDuration(stay.endMs - stay.startMs)}
+      caption={t('map.stay.until', { time: formatter.formatTime(stay.endMs) })}
+      decrement={{
+        label: t('map.stay.shorter'),
+        isDisabled: shorterMinutes === stay.minutes,
+        onPress: () => stay.setMinutes(shorterMinutes),
+      }}
+      increment={{
+        label: t('map.stay.longer'),
+        isDisabled: longerMinutes === stay.minutes,
+        onPress: () => stay.setMinutes(longerMinutes),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  button: { borderRadius: radii.round, backgroundColor: colors.control },
-  value: { flex: 1 },
-});

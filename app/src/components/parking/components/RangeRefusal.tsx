@@ -1,12 +1,17 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, EmptyState, Screen } from '../../common';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Screen,
+  LocationAccessButton,
+} from '../../common';
 import type { ParkingCheckout } from '../hooks/useParkingCheckout';
 import { FeeBreakdown } from './FeeBreakdown';
 import { InaccuracyNote } from './InaccuracyNote';
 import { LiveFeePanel } from './LiveFeePanel';
-import { LocationAccessButton } from './LocationAccessButton';
 
 interface Props {
   stallLabel: string;
@@ -29,7 +34,7 @@ export function RangeRefusal({
             disabledReason={range.disabledReason}
             onPress={requestQuote}
           />
-          <LocationAccessButton range={range} />
+          <LocationAccessButton permission={range.missingPermission} />
         </>
       }
     >

@@ -9,10 +9,10 @@ import {
   ErrorBanner,
   FormField,
   Screen,
+  LocationAccessButton,
 } from '../../common';
 import { usePaymentRange } from '../../../hooks/usePaymentRange';
 import { useStallForm } from '../hooks/useStallForm';
-import { LocationAccessButton } from './LocationAccessButton';
 
 interface Props {
   title: string;
@@ -52,7 +52,7 @@ export function StallForm({
             isLoading={form.isPending}
             onPress={form.submitStall}
           />
-          <LocationAccessButton range={range} />
+          <LocationAccessButton permission={range.missingPermission} />
         </>
       }
     >

@@ -31,7 +31,12 @@ export interface QuoteState {
 
 /** Keeps a valid quote while the screen is active and canRequest is true, by requesting a new one at each expiry. */
 export function useQuote(
-  { lotId, stallNo, quote: initialQuote }: RootStackParamList['PayParking'],
+  {
+    lotId,
+    stallNo,
+    sessionId: trackedSessionId,
+    quote: initialQuote,
+  }: RootStackParamList['PayParking'],
   position: Position | null,
   canRequest: boolean
 ): QuoteState {
@@ -42,10 +47,11 @@ export function useQuote(
   const [[quote, previousQuote], setQuotes] = useState<[Quote?, Quote?]>([
     initialQuote,
   ]);
+  const sessionId = quote?.sessionId ?? trackedSessionId;
   const isExpired = useHasPassed(quote?.expiresAt ?? null);
   const { data: session, refetch: refetchSession } = useApiQuery(
     'getSession',
-    { params: { id: quote?.sessionId ?? '' } },
+    { params: { id: sessionId ?? '' } },
     {
       enabled: isActive && quote !== undefined,
       refetchInterval: SESSION_POLL_INTERVAL_MS,
@@ -56,7 +62,7 @@ export function useQuote(
   const { mutate, error, isPending } = useMutation({
     async mutationFn() {
       // A quote is requested by stall, so renewing it after the car left would price the next car.
-      const quotedSession = quote && (await refetchSession()).data;
+      const quotedSession = sessionId && (await refetchSession()).data;
       if (quotedSession && findSessionError(quotedSession)) {
         return;
       }

@@ -8,6 +8,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { POLL_INTERVAL_MS, useApiQuery } from '../../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useTickingTime } from '../../../hooks/useServerTime';
+import { PERSISTED_QUERY_OPTIONS } from '../../../providers/QueryProvider';
 
 export type TicketGroupName = 'current' | 'past';
 
@@ -28,6 +29,7 @@ export function useTicketGroups(isCodeShown: boolean): TicketGroups {
     'listTickets',
     {},
     {
+      ...PERSISTED_QUERY_OPTIONS,
       enabled: useIsScreenActive(),
       refetchInterval: isCodeShown && POLL_INTERVAL_MS,
     }
