@@ -29,6 +29,11 @@ export interface FindOptions<Row> {
 export interface Table<Row> {
   findOne(where: Where<Row>, options?: FindOptions<Row>): Promise<Row | null>;
   findMany(where: Where<Row>, options?: FindOptions<Row>): Promise<Row[]>;
+  /** Reads only columns. */
+  findMany<Column extends ColumnName<Row>>(
+    where: Where<Row>,
+    options: FindOptions<Row> & { columns: readonly Column[] }
+  ): Promise<Pick<Row, Column>[]>;
   count(where: Where<Row>): Promise<number>;
   sum(column: ColumnName<Row>, where: Where<Row>): Promise<number>;
   insert(row: Row): Promise<void>;

@@ -121,7 +121,13 @@ export class PostgresTable implements Table<Row> {
 
   private selectRows(
     where: Where<Row>,
-    { orderBy, direction, startAfter, lock }: FindOptions<Row>,
+    {
+      columns,
+      orderBy,
+      direction,
+      startAfter,
+      lock,
+    }: FindOptions<Row> & { columns?: readonly string[] },
     limit: number | undefined
   ): Promise<StatementResult> {
     const parameters = new ParameterList();
@@ -131,6 +137,7 @@ export class PostgresTable implements Table<Row> {
         kind: 'select',
         table: this.table,
         where: parameters.addWhere(where),
+        columns,
         orderBy,
         direction,
         startAfter: startAfter?.map((value) => parameters.addValue(value)),

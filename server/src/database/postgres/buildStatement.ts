@@ -19,6 +19,7 @@ export type StatementShape = { table: string } & (
   | ({
       kind: 'select';
       where: WhereShape;
+      columns?: readonly string[];
       startAfter?: number[];
       /** 'first' is a literal LIMIT 1, for which the planner picks a fast-start plan. */
       limit?: number | 'first';
@@ -83,16 +84,15 @@ function buildWhere(where: WhereShape): RawBuilder<SqlBool> {
 function buildSelect({
   table,
   where,
+  columns,
   orderBy = [],
   direction = 'asc',
   startAfter,
   limit,
   lock,
 }: StatementShape & { kind: 'select' }): Compilable {
-  let query = queryBuilder
-    .selectFrom(table)
-    .selectAll()
-    .where(buildWhere(where));
+  const source = queryBuilder.selectFrom(table).where(buildWhere(where));
+  let query = columns ? source.select(columns) : source.selectAll();
   if (startAfter) {
     const columns = sql.join(orderBy.map((column) => sql.ref(column)));
     query = query.where(

@@ -1,8 +1,8 @@
 import type { ErrorCode } from '@komadome/core';
 import { createBatchedLookup } from '../../database/createBatchedLookup';
 import type { Tables, Transaction } from '../../database/Store';
-import type { Where } from '../../database/Table';
-import type { TokenSeriesRow } from '../../database/tables';
+import { updateRow, type Where } from '../../database/Table';
+import type { PaymentRow, TokenSeriesRow } from '../../database/tables';
 import { requireFound } from '../../support/ApiError';
 import { generateId, generateSecret } from '../../support/identifiers';
 
@@ -35,17 +35,27 @@ export async function lockSeries(
   );
 }
 
-/** paymentId is set when a scan ends the series. */
 export async function endSeries(
   tables: Tables,
   where: Where<TokenSeriesRow>,
-  now: Date,
-  paymentId: string | null = null
+  now: Date
 ): Promise<void> {
   await tables.tokenSeries.update(
     { ...where, endedAt: null },
-    { endedAt: now, paymentId }
+    { endedAt: now }
   );
+}
+
+/** series must be locked and open. With endSeries' condition, the planner could scan every open series to find its id. */
+export async function endScannedSeries(
+  transaction: Transaction,
+  series: TokenSeriesRow,
+  payment: PaymentRow
+): Promise<void> {
+  await updateRow(transaction.tokenSeries, series, {
+    endedAt: payment.createdAt,
+    paymentId: payment.id,
+  });
 }
 
 export function createSeriesRow(

@@ -104,13 +104,6 @@ function buildMonthFilter(userId: string, month: string): Where<ReceiptRow> {
   return { userId, paidAt: toTimeRange(getTokyoMonthInterval(month)) };
 }
 
-function sumUnrefundedYen(
-  tables: Tables,
-  where: Where<ReceiptRow>
-): Promise<number> {
-  return tables.receipts.sum('netYen', { ...where, refundedAt: null });
-}
-
 export async function listReceipts(
   tables: Tables,
   userId: string,
@@ -121,7 +114,7 @@ export async function listReceipts(
     : { userId };
   const [page, totalYen] = await Promise.all([
     findPage(tables.receipts, where, 'paidAt', query),
-    sumUnrefundedYen(tables, where),
+    tables.receipts.sum('netYen', { ...where, refundedAt: null }),
   ]);
   return { ...mapPage(page, toReceipt), totalYen };
 }
@@ -138,32 +131,30 @@ export async function listMonthReceipts(
   return rows.map(toReceipt);
 }
 
-/** Steps from each month to the latest receipt before it, so it loads one row for each month that has any. */
+/** Newest first. */
 export async function listReceiptMonths(
   tables: Tables,
   userId: string
 ): Promise<ReceiptMonth[]> {
-  const findLatest = (where: Where<ReceiptRow>): Promise<ReceiptRow | null> =>
-    tables.receipts.findOne(
-      { userId, ...where },
-      { orderBy: ['paidAt'], direction: 'desc' }
-    );
-  const months: ReceiptMonth[] = [];
-  let latestRow = await findLatest({});
-  while (latestRow) {
-    const month = toTokyoMonth(latestRow.paidAt);
-    const where = buildMonthFilter(userId, month);
-    const [receiptCount, totalYen, earlierRow] = await Promise.all([
-      tables.receipts.count(where),
-      sumUnrefundedYen(tables, where),
-      findLatest({
-        paidAt: { lt: new Date(getTokyoMonthInterval(month).startMs) },
-      }),
-    ]);
-    months.push({ month, receiptCount, totalYen });
-    latestRow = earlierRow;
+  const rows = await tables.receipts.findMany(
+    { userId },
+    {
+      columns: ['paidAt', 'netYen', 'refundedAt'],
+      orderBy: ['paidAt'],
+      direction: 'desc',
+    }
+  );
+  const months = new Map<string, ReceiptMonth>();
+  for (const { paidAt, netYen, refundedAt } of rows) {
+    const month = toTokyoMonth(paidAt);
+    const { receiptCount = 0, totalYen = 0 } = months.get(month) ?? {};
+    months.set(month, {
+      month,
+      receiptCount: receiptCount + 1,
+      totalYen: totalYen + (refundedAt ? 0 : netYen),
+    });
   }
-  return months;
+  return [...months.values()];
 }
 
 export function recordReceiptExport(

@@ -27,7 +27,7 @@ function anonymiseNextUser({ store, clock }: ServerContext): Promise<boolean> {
         deletedAt: { lte: addMilliseconds(now, -RETENTION_MS) },
         anonymisedAt: null,
       },
-      { lock: 'skipLocked' }
+      { orderBy: ['deletedAt'], lock: 'skipLocked' }
     );
     if (!user) {
       return false;

@@ -17,7 +17,7 @@ import {
   getScannedToken,
 } from '../../modules/qrTokens/machinePayTokens';
 import {
-  endSeries,
+  endScannedSeries,
   findSeriesError,
   lockSeries,
   recordRejection,
@@ -69,12 +69,7 @@ async function insertScanPayment(
     methodId: series.methodId,
     purchase,
   });
-  await endSeries(
-    transaction,
-    { id: series.id },
-    payment.createdAt,
-    payment.id
-  );
+  await endScannedSeries(transaction, series, payment);
   return payment;
 }
 
