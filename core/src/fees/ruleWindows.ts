@@ -18,7 +18,8 @@ export interface RuleWindow extends TimeInterval {
 export function getDayType(instant: Instant): DayType {
   const { weekday } = getTokyoDateParts(instant);
   const isWeekend = weekday === 0 || weekday === 6;
-  return isWeekend || holidayCalendar.isHoliday(toTokyoDate(instant))
+  // holidayCalendar.isHoliday lists every holiday since 1970 on each call.
+  return isWeekend || toTokyoDate(instant) in holidayCalendar.holidays
     ? 'holiday'
     : 'weekday';
 }
