@@ -1,5 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setImmediate, setTimeout as delay } from 'node:timers/promises';
 import type pg from 'pg';
 import { createPool } from '../database/postgres/createPool';
 import type { SocketServer } from '../realtime/rooms';
@@ -50,6 +50,8 @@ export async function attachSocketAdapter(
   socketServer.adapter(createAdapter(pool, { errorHandler: onError }));
 
   async function close(): Promise<void> {
+    // The events of this turn of the event loop are published at its end.
+    await setImmediate();
     await namespace.adapter.close();
     // pool.end() drops the queries that still wait for a connection.
     while (pool.waitingCount > 0) {

@@ -1,4 +1,5 @@
 import type { EventPublisher } from '../ServerContext';
+import { createRoomEmitter } from './createRoomEmitter';
 import { LotSubscriptions } from './LotSubscriptions';
 import {
   getCredentialRoom,
@@ -10,15 +11,16 @@ import {
 export function createEventPublisher(
   socketServer: SocketServer
 ): EventPublisher {
+  const emitToRoom = createRoomEmitter(socketServer);
   const lotSubscriptions = new LotSubscriptions();
   socketServer.on('connection', (socket) => lotSubscriptions.addSocket(socket));
   return {
     publishPayment: (userId, payment) =>
-      socketServer.to(getUserRoom(userId)).emit('payment:update', payment),
+      emitToRoom(getUserRoom(userId), 'payment:update', payment),
     publishPoints: (userId, points) =>
-      socketServer.to(getUserRoom(userId)).emit('points:update', points),
+      emitToRoom(getUserRoom(userId), 'points:update', points),
     publishSession: (lotId, session) =>
-      socketServer.to(getMachineRoom(lotId)).emit('session:update', session),
+      emitToRoom(getMachineRoom(lotId), 'session:update', session),
     publishLot: (lot, previousPosition) =>
       lotSubscriptions.publishLot(lot, previousPosition),
     disconnectCredential: (credentialId) =>

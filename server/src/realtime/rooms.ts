@@ -1,8 +1,20 @@
 import type { ClientEvents, ServerEvents } from '@komadome/core';
 import type { Server, Socket } from 'socket.io';
 
-export type SocketServer = Server<ClientEvents, ServerEvents>;
-export type ClientSocket = Socket<ClientEvents, ServerEvents>;
+export type RoomEvent = {
+  [Name in keyof ServerEvents]: [
+    room: string,
+    name: Name,
+    ...payload: Parameters<ServerEvents[Name]>,
+  ];
+}[keyof ServerEvents];
+
+interface InstanceEvents {
+  roomEvents: (events: RoomEvent[]) => void;
+}
+
+export type SocketServer = Server<ClientEvents, ServerEvents, InstanceEvents>;
+export type ClientSocket = Socket<ClientEvents, ServerEvents, InstanceEvents>;
 
 export function getUserRoom(userId: string): string {
   return `user:${userId}`;

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 import { v7 as generateUuidV7 } from 'uuid';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -28,7 +28,7 @@ export function generateSecret(): string {
 
 /** For high-entropy values. Use computeKeyedHash for values that can be enumerated. */
 export function computeHash(value: string): string {
-  return createHash('sha256').update(value).digest('base64url');
+  return hash('sha256', value, 'base64url');
 }
 
 export function computeKeyedHash(secretKey: string, value: string): Buffer {

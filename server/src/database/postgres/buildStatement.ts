@@ -94,9 +94,9 @@ function buildSelect({
   const source = queryBuilder.selectFrom(table).where(buildWhere(where));
   let query = columns ? source.select(columns) : source.selectAll();
   if (startAfter) {
-    const columns = sql.join(orderBy.map((column) => sql.ref(column)));
+    const sortKey = sql.join(orderBy.map((column) => sql.ref(column)));
     query = query.where(
-      sql`(${columns})`,
+      sql`(${sortKey})`,
       direction === 'asc' ? '>' : '<',
       sql`(${sql.join(startAfter.map(buildParameter))})`
     );
