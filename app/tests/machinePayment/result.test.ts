@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { buildPayment } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
 import { getDisplayedPayload, openQrScreen } from './openQrScreen';
@@ -12,6 +13,12 @@ const PENDING_FIELDS = {
 
 function countPaidResults() {
   return screen.queryAllByText('Paid', { includeHiddenElements: true }).length;
+}
+
+function publishPayment({ liveUpdates, seriesServer }, fields) {
+  const payment = buildPayment(fields);
+  seriesServer.getLatestSeries().payment = payment;
+  return applyChange(() => liveUpdates.emit('payment:update', payment));
 }
 
 test('polls the series every 3 s although the socket is connected, and opens Result', async () => {
@@ -37,7 +44,7 @@ test('payment:update opens Result at once, and further events and polls do not o
   await applyChange(() => [emitUpdate(), emitUpdate()]);
   expect(countPaidResults()).toBe(1);
 
-  await press('Done');
+  await pressGuardedButton('Done');
   await applyChange(emitUpdate);
   await advanceTime(10_000);
   expect(countPaidResults()).toBe(0);
@@ -116,7 +123,7 @@ test('Retry after a decline starts a new series', async () => {
   });
   await advanceTime(3500);
 
-  await press('Retry');
+  await pressGuardedButton('Retry');
 
   expect(getDisplayedPayload()).toBe('series2:1');
 });
@@ -135,4 +142,13 @@ test('the exit deadline counts down and then warns of further fees', async () =>
 
   await advanceTime(30_000);
   expect(screen.getByText(/time to leave has passed/)).toBeOnTheScreen();
+});
+
+test('a tap just after Result appears does not close it', async () => {
+  await publishPayment(await openQrScreen());
+  await advanceTime(300);
+
+  await press('Done');
+
+  expect(countPaidResults()).toBe(1);
 });

@@ -1,5 +1,6 @@
 import { getErrorMessage, MINUTE_MS } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { buildList, buildTicket } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
 import { renderParkedApp } from './FakeStallServer';
@@ -38,7 +39,7 @@ test('a payment refused with quote_expired shows the new price and is not sent a
   api.clockOffsetMs += 11 * MINUTE_MS;
   paymentGateway.paymentResults.push('quote_expired');
 
-  await press('Pay ¥1,100');
+  await pressGuardedButton('Pay ¥1,100');
 
   expect(queryPayButton('¥1,320')).toBeEnabled();
   expect(paymentGateway.calls).toHaveLength(1);
@@ -111,7 +112,16 @@ test('a failed request for the first quote can be retried', async () => {
   });
   api.handlers.createQuote = stallServer.handlers.createQuote;
 
-  await press('Retry');
+  await pressGuardedButton('Retry');
 
   expect(queryPayButton('¥1,100')).toBeEnabled();
+});
+
+test('the second tap of a double tap that opened the screen does not pay', async () => {
+  const { paymentGateway } = await openPayParking();
+  await advanceTime(300);
+
+  await press('Pay ¥1,100');
+
+  expect(paymentGateway.calls).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ConnectionError } from '../../src/services/RequestError';
+import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { buildList, buildMethod, buildPayment } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
 import {
@@ -48,7 +49,7 @@ test('a window crosses midnight up to 24 h, and is sent with its displayed price
   expect(getButton('End 30 minutes later')).toBeDisabled();
 
   await press(/Continue/);
-  await press('Pay ¥14,400');
+  await pressGuardedButton('Pay ¥14,400');
 
   expect(paymentGateway.calls[0][1]).toMatchObject({
     startAt: toTimestamp('01T16:00'),
@@ -115,9 +116,9 @@ test('a changed price is shown before it can be paid', async () => {
   paymentGateway.paymentResults.push('reservation_price_changed');
   api.handlers.estimateFee = () => ({ feeYen: 1600, feeLineItems: [] });
 
-  await press('Pay ¥1,200');
+  await pressGuardedButton('Pay ¥1,200');
   expect(screen.getByText(/The price has changed/)).toBeOnTheScreen();
-  await press('Pay ¥1,600');
+  await pressGuardedButton('Pay ¥1,600');
 
   expect(
     paymentGateway.calls.map(([, order]) => order.expectedPriceYen)
@@ -128,11 +129,11 @@ test("after a lost response, the user's own hold does not block a repeat with th
   const freeStallNos = {};
   const { paymentGateway } = await openReviewStep({ freeStallNos });
   paymentGateway.paymentResults.push(new ConnectionError('timeout'));
-  await press('Pay ¥1,200');
+  await pressGuardedButton('Pay ¥1,200');
 
   freeStallNos['01T16:00'] = [];
   await advanceTime(31_000);
-  await press('Pay ¥1,200');
+  await pressGuardedButton('Pay ¥1,200');
 
   expect(paymentGateway.calls[1]).toEqual(paymentGateway.calls[0]);
 });
@@ -168,7 +169,7 @@ test('Back is blocked during the request, and Result then opens once', async () 
   paymentGateway.paymentResults.push(
     new Promise((resolve) => setTimeout(resolve, 1000, payment))
   );
-  await press('Pay ¥1,200');
+  await pressGuardedButton('Pay ¥1,200');
 
   await press('Back');
   expect(getButton('Pay ¥1,200')).toBeBusy();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { buildList } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
 import {
@@ -50,7 +51,7 @@ test('the open dialog changes to no refund when the free period ends', async () 
 
   await advanceTime(500);
   expect(screen.getByText('No refund')).toBeOnTheScreen();
-  await press('Cancel without refund');
+  await pressGuardedButton('Cancel without refund');
 
   expect(listOnlyIfFreeValues(app)).toEqual(['false']);
   expect(screen.getByText('Reservation cancelled')).toBeOnTheScreen();
@@ -60,9 +61,9 @@ test('a free cancellation that arrives late is confirmed again as one without a 
   const app = await openCancellation();
   app.api.handlers.cancelReservation = () => 'free_cancellation_ended';
 
-  await press('Cancel reservation');
+  await pressGuardedButton('Cancel reservation');
   expect(screen.getByText(/your reservation was kept/)).toBeOnTheScreen();
-  await press('Cancel without refund');
+  await pressGuardedButton('Cancel without refund');
 
   expect(listOnlyIfFreeValues(app)).toEqual(['true', 'false']);
 });
@@ -84,7 +85,7 @@ test('an unpaid hold is free to cancel in the last hour', async () => {
   );
   expect(screen.getByText('No charge')).toBeOnTheScreen();
 
-  await press('Cancel reservation');
+  await pressGuardedButton('Cancel reservation');
 
   expect(listOnlyIfFreeValues(app)).toEqual(['true']);
 });
@@ -104,4 +105,13 @@ test('offline, the list stays and cancelling and booking are disabled', async ()
   expect(
     screen.getByRole('button', { name: 'New reservation' })
   ).toBeDisabled();
+});
+
+test('the second tap of a double tap on Cancel does not confirm the cancellation', async () => {
+  const app = await openCancellation();
+  await advanceTime(300);
+
+  await press('Cancel reservation');
+
+  expect(listOnlyIfFreeValues(app)).toEqual([]);
 });

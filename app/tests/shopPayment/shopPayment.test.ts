@@ -1,6 +1,7 @@
 import { ERRORS } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
 import { ConnectionError } from '../../src/services/RequestError';
+import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import {
   buildList,
   buildMethod,
@@ -47,7 +48,7 @@ test.each(['１，２５０', '¥1,250'])('%s pays 1250 yen', async (text) => {
   expect(screen.getByText(SHOP.addressEn)).toBeOnTheScreen();
   expect(screen.getByText('Earns 12 points')).toBeOnTheScreen();
 
-  await press('Pay ¥1,250');
+  await pressGuardedButton('Pay ¥1,250');
 
   expect(paymentGateway.calls[0][1]).toEqual({
     context: 'shop',
@@ -137,8 +138,8 @@ test('a second attempt after a timeout reuses the idempotency key', async () => 
     DECLINED_PAYMENT
   );
 
-  await press('Pay ¥1,100');
-  await press('Pay ¥1,100');
+  await pressGuardedButton('Pay ¥1,100');
+  await pressGuardedButton('Pay ¥1,100');
 
   expect(paymentGateway.calls[1]).toEqual(paymentGateway.calls[0]);
 });
@@ -149,13 +150,13 @@ test('rescanning after a timeout reuses the unresolved idempotency key', async (
     new ConnectionError('timeout'),
     DECLINED_PAYMENT
   );
-  await press('Pay ¥1,100');
+  await pressGuardedButton('Pay ¥1,100');
   await press('Back');
 
   await applyChange(() =>
     device.incomingLinks.emit('komadome://shop/kissa/1100')
   );
-  await press('Pay ¥1,100');
+  await pressGuardedButton('Pay ¥1,100');
 
   expect(paymentGateway.calls[1]).toEqual(paymentGateway.calls[0]);
 });
@@ -163,7 +164,7 @@ test('rescanning after a timeout reuses the unresolved idempotency key', async (
 test('Back is blocked while the payment request is in flight', async () => {
   const { paymentGateway } = await openShop({ path: '/1100' });
   paymentGateway.paymentResults.push(new Promise(() => {}));
-  await press('Pay ¥1,100');
+  await pressGuardedButton('Pay ¥1,100');
 
   await press('Back');
 
@@ -174,9 +175,9 @@ test('Retry refills a typed amount', async () => {
   const { paymentGateway } = await openShop();
   paymentGateway.paymentResults.push(DECLINED_PAYMENT);
   await fillField(AMOUNT_LABEL, '1100');
-  await press('Pay ¥1,100');
+  await pressGuardedButton('Pay ¥1,100');
 
-  await press('Retry');
+  await pressGuardedButton('Retry');
 
   expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1100');
 });
@@ -184,9 +185,9 @@ test('Retry refills a typed amount', async () => {
 test('Retry keeps a preset amount fixed', async () => {
   const { paymentGateway } = await openShop({ path: '/1100' });
   paymentGateway.paymentResults.push(DECLINED_PAYMENT);
-  await press('Pay ¥1,100');
+  await pressGuardedButton('Pay ¥1,100');
 
-  await press('Retry');
+  await pressGuardedButton('Retry');
 
   expect(screen.getByRole('button', { name: 'Pay ¥1,100' })).toBeEnabled();
   expect(screen.queryByLabelText(AMOUNT_LABEL)).toBeNull();

@@ -3,6 +3,7 @@ import { PaymentRecovery } from './components/PaymentRecovery';
 import { PaymentResultScreen } from './PaymentResultScreen';
 
 export { ActionPage } from './components/ActionPage';
+export { DoubleTapGuard } from './components/DoubleTapGuard';
 export { FeeLineItems } from './components/FeeLineItems';
 export { MethodBadge } from './components/MethodBadge';
 export { MethodPicker } from './components/MethodPicker';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { Button } from '../../common';
 import type { MethodSelection } from '../hooks/useMethodSelection';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface Props {
   selection: MethodSelection;
@@ -42,14 +43,18 @@ export function PayButton({
     ? t('checkout.pay.submit', { amount: formatYen(netYen) })
     : t('checkout.pay.submitFree');
   return (
-    <Button
-      // A press that began under another amount must not pay this one.
-      key={netYen}
-      label={netYen === null ? t('checkout.pay.submitUnknown') : amountLabel}
-      needsConnection
-      disabledReason={isLoading ? null : (disabledReason ?? findMethodReason())}
-      isLoading={isLoading}
-      onPress={onPress}
-    />
+    <DoubleTapGuard>
+      <Button
+        // A press that began under another amount must not pay this one.
+        key={netYen}
+        label={netYen === null ? t('checkout.pay.submitUnknown') : amountLabel}
+        needsConnection
+        disabledReason={
+          isLoading ? null : (disabledReason ?? findMethodReason())
+        }
+        isLoading={isLoading}
+        onPress={onPress}
+      />
+    </DoubleTapGuard>
   );
 }

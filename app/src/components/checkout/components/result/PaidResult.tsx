@@ -9,6 +9,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { usePointsSummary } from '../../../../hooks/usePointsSummary';
 import { Button, ListGroup, ListRow, Screen } from '../../../common';
 import { ReminderOffer } from '../../../reminders';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { CashierPanel } from './CashierPanel';
 import { ExitDeadlineBanner } from './ExitDeadlineBanner';
 import { PaymentDetails } from './PaymentDetails';
@@ -62,7 +63,13 @@ export function PaidResult({ payment, onDone }: Props): ReactNode {
   const { context, purchase } = payment;
   return (
     <>
-      <Screen footer={<Button label={t('common.done')} onPress={onDone} />}>
+      <Screen
+        footer={
+          <DoubleTapGuard>
+            <Button label={t('common.done')} onPress={onDone} />
+          </DoubleTapGuard>
+        }
+      >
         <ResultHeadline
           icon={Check}
           tone="success"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../common';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 
 export interface RetryActionsProps {
   onRetry(): void;
@@ -13,9 +14,9 @@ export function RetryActions({
 }: RetryActionsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
+    <DoubleTapGuard>
       <Button label={t('common.close')} variant="secondary" onPress={onDone} />
       <Button label={t('checkout.result.retry')} onPress={onRetry} />
-    </>
+    </DoubleTapGuard>
   );
 }

@@ -2,6 +2,7 @@ import { formatYen, type Reservation } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { DoubleTapGuard } from '../../../checkout';
 import { AppText, Banner, Button, Dialog, ErrorBanner } from '../../../common';
 import { useCancellation } from '../../hooks/useCancellation';
 import { formatWindowTimes } from '../../utils/formatWindowTimes';
@@ -62,19 +63,21 @@ export function CancellationDialog({ reservation, onClose }: Props): ReactNode {
         message={t(`reservations.cancel.${outcome}.message`, { amount })}
       />
       <ErrorBanner error={cancellation.error} />
-      <Button
-        // A press that began under the earlier terms must not confirm these.
-        key={outcome}
-        label={t(
-          isRefundLost
-            ? 'reservations.cancel.confirmWithoutRefund'
-            : 'reservations.cancel.confirm'
-        )}
-        variant="destructive"
-        needsConnection
-        isLoading={cancellation.isPending}
-        onPress={cancellation.confirmCancellation}
-      />
+      <DoubleTapGuard>
+        <Button
+          // A press that began under the earlier terms must not confirm these.
+          key={outcome}
+          label={t(
+            isRefundLost
+              ? 'reservations.cancel.confirmWithoutRefund'
+              : 'reservations.cancel.confirm'
+          )}
+          variant="destructive"
+          needsConnection
+          isLoading={cancellation.isPending}
+          onPress={cancellation.confirmCancellation}
+        />
+      </DoubleTapGuard>
       <Button
         label={t('reservations.cancel.keep')}
         variant="secondary"
