@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
 import { pressGuardedButton } from '../checkout/pressGuardedButton';
+import { suspendApp } from '../parking/suspendApp';
 import { buildPayment } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
 import { getDisplayedPayload, openQrScreen } from './openQrScreen';
@@ -9,6 +11,13 @@ const PENDING_FIELDS = {
   paidAt: null,
   exitDeadline: null,
   pointsEarned: 0,
+};
+
+const REVERSED_FIELDS = {
+  status: 'refunded',
+  reversedAt: '2027-02-01T05:21:00.000Z',
+  reversalReason: 'machine',
+  exitDeadline: null,
 };
 
 function countPaidResults() {
@@ -152,3 +161,37 @@ test('a tap just after Result appears does not close it', async () => {
 
   expect(countPaidResults()).toBe(1);
 });
+
+test('a machine reversal after Done opens Result again, once', async () => {
+  const app = await openQrScreen();
+  await publishPayment(app);
+  await pressGuardedButton('Done');
+
+  await publishPayment(app, REVERSED_FIELDS);
+  await publishPayment(app, REVERSED_FIELDS);
+  expect(screen.getByText(/fee is still unpaid/)).toBeOnTheScreen();
+
+  await pressGuardedButton('Close');
+  await publishPayment(app, REVERSED_FIELDS);
+  expect(screen.queryByText('Payment reversed')).toBeNull();
+});
+
+test.each([
+  [14, 1],
+  [16, 0],
+])(
+  'a reconnection %i minutes after a missed reversal opens %i Result screens',
+  async (elapsedMinutes, expectedCount) => {
+    const app = await openQrScreen();
+    await publishPayment(app);
+    await pressGuardedButton('Done');
+    app.seriesServer.getLatestSeries().payment = buildPayment(REVERSED_FIELDS);
+
+    await suspendApp(elapsedMinutes * MINUTE_MS);
+    await applyChange(() => app.liveUpdates.setConnected(true));
+
+    expect(screen.queryAllByText('Payment reversed')).toHaveLength(
+      expectedCount
+    );
+  }
+);

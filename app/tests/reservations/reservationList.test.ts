@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressGuardedButton } from '../checkout/pressGuardedButton';
-import { buildList } from '../support/entities';
+import { buildList, buildPayment } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
 import {
   buildReservation,
@@ -114,4 +114,29 @@ test('the second tap of a double tap on Cancel does not confirm the cancellation
   await press('Cancel reservation');
 
   expect(listOnlyIfFreeValues(app)).toEqual([]);
+});
+
+test('a pending payment that is opened from the list and closed reports its outcome once', async () => {
+  let payment = buildPayment({
+    context: 'reservation',
+    channel: 'app',
+    status: 'pending',
+  });
+  await openReservations({
+    handlers: {
+      listReservations: () => buildList([{ ...RESERVATION, isPaid: false }]),
+      getPayment: () => payment,
+    },
+  });
+  await press('Payment');
+  await advanceTime(11_000);
+  await press('Close and tell me later');
+  expect(screen.queryByText('Processing')).toBeNull();
+
+  payment = { ...payment, status: 'succeeded' };
+  await advanceTime(7000);
+
+  expect(
+    screen.getAllByText('Reserved', { includeHiddenElements: true })
+  ).toHaveLength(1);
 });

@@ -7,6 +7,7 @@ import {
 import { useLiveEvent } from '../../../hooks/useLiveEvent';
 import { useAuth } from '../../../providers/AuthProvider';
 import { useServices } from '../../../providers/ServicesContext';
+import { useMachineReversal } from '../hooks/useMachineReversal';
 import { PAYMENT_DEPENDENT_ROUTES } from '../utils/paymentRoutes';
 import { recoverPayments } from '../utils/recoverPayments';
 import { usePaymentTracker } from './PaymentTrackerProvider';
@@ -38,5 +39,6 @@ export function PaymentRecovery(): null {
     );
   });
   useLiveEvent('connect', () => invalidateRoutes('getPayment', 'listSessions'));
+  useMachineReversal();
   return null;
 }

@@ -1,6 +1,6 @@
 import { isPaymentUnfinished, type Payment } from '@komadome/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import {
   POLL_INTERVAL_MS,
   useApiQuery,
@@ -25,6 +25,12 @@ export function usePaymentStatus(paymentId: string): UseQueryResult<Payment> {
     payment !== undefined &&
     (!isPaymentUnfinished(payment) || payment.reversedAt !== null);
 
+  const getPayment = useEffectEvent(() => payment);
+  useEffect(() => {
+    tracker.holdPayment(paymentId);
+    return () => tracker.releasePayment(paymentId, getPayment());
+  }, [tracker, paymentId]);
+
   useEffect(() => {
     if (hasOutcome) {
       invalidateRoutes(...PAYMENT_DEPENDENT_ROUTES);
@@ -37,9 +43,5 @@ export function usePaymentStatus(paymentId: string): UseQueryResult<Payment> {
     }
   }, [tracker, paymentId, hasOutcome, isActive]);
 
-  useEffect(
-    () => () => tracker.releaseReference(paymentId),
-    [tracker, paymentId]
-  );
   return query;
 }

@@ -17,6 +17,8 @@ export interface PaymentReference {
  */
 export class PaymentTracker {
   readonly releases = new Emitter();
+  /** The payment of the last closed Result screen, until another Result opens. */
+  private dismissedPayment: Payment | undefined;
   private readonly references = new Map<string, PaymentReference>();
   private readonly heldIds = new Set<string>();
   private readonly presentedPaymentIds = new Set<string>();
@@ -43,6 +45,26 @@ export class PaymentTracker {
     this.references.set(reference.id, reference);
     this.heldIds.add(reference.id);
     return this.persistReferences();
+  }
+
+  /** Records that a Result screen shows paymentId. */
+  holdPayment(paymentId: string): void {
+    void this.holdReference({ kind: 'payment', id: paymentId });
+    this.presentedPaymentIds.add(paymentId);
+    this.dismissedPayment = undefined;
+  }
+
+  /** Records that the Result screen closed. lastShownPayment is undefined when it never loaded. */
+  releasePayment(
+    paymentId: string,
+    lastShownPayment: Payment | undefined
+  ): void {
+    this.dismissedPayment = lastShownPayment;
+    this.releaseReference(paymentId);
+  }
+
+  getDismissedPayment(): Payment | undefined {
+    return this.dismissedPayment;
   }
 
   releaseReference(id: string): void {
@@ -79,9 +101,16 @@ export class PaymentTracker {
     ticketIds?: string[]
   ): void {
     if (this.deleteReference(referenceId)) {
-      void this.holdReference({ kind: 'payment', id: payment.id });
-      this.presentedPaymentIds.add(payment.id);
+      this.holdPayment(payment.id);
       this.openResult(payment, ticketIds);
+    }
+  }
+
+  /** Opens the Result screen of the dismissed payment again. Only the first call has any effect. */
+  reopenResult(payment: Payment): void {
+    if (payment.id === this.dismissedPayment?.id) {
+      this.holdPayment(payment.id);
+      this.openResult(payment);
     }
   }
 

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
-import { usePaymentTracker } from '../../checkout';
 import { Banner, Button } from '../../common';
 
 interface Props {
@@ -16,7 +15,6 @@ interface Props {
 export function PaymentInProgress({ sessionId }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tracker = usePaymentTracker();
   const ownPayment = useApiQuery(
     'listPayments',
     { query: {} },
@@ -25,19 +23,15 @@ export function PaymentInProgress({ sessionId }: Props): ReactNode {
     (payment) => payment.sessionId === sessionId && isPaymentUnfinished(payment)
   );
 
-  function openResult(paymentId: string): void {
-    // Holding the reference keeps PaymentRecovery from opening a second Result.
-    void tracker.holdReference({ kind: 'payment', id: paymentId });
-    navigation.navigate('PaymentResult', { paymentId });
-  }
-
   return (
     <>
       <Banner icon={Hourglass} message={t('home.paying')} />
       {ownPayment && (
         <Button
           label={t('home.viewPayment')}
-          onPress={() => openResult(ownPayment.id)}
+          onPress={() =>
+            navigation.navigate('PaymentResult', { paymentId: ownPayment.id })
+          }
         />
       )}
     </>
