@@ -21,7 +21,7 @@ export type RootStackParamList = {
   /** With a context, a brand that cannot pay in it is refused before registration. */
   AddCard: { context: PaymentContext } | undefined;
   LinkWallet: undefined;
-  MachinePayment: { ticketIds?: string[] } | undefined;
+  MachinePayment: { methodId?: string; ticketIds?: string[] } | undefined;
   /** Retry restores ticketIds and presetAmountYen. */
   PaymentResult: {
     paymentId: string;
@@ -38,6 +38,7 @@ export type RootStackParamList = {
     /** The tracked parking session, so that another car in the same stall is never quoted. */
     sessionId?: string;
     quote?: Quote;
+    methodId?: string;
     ticketIds?: string[];
   };
   ScanCode: undefined;
@@ -46,12 +47,14 @@ export type RootStackParamList = {
     shopId: string;
     presetAmountYen?: number;
     typedAmountYen?: number;
+    methodId?: string;
   };
   Tickets: undefined;
   AddTicket: { ticketCode?: string } | undefined;
   Reservations: undefined;
   NewReservation:
-    { lotId?: string; startAt?: string; endAt?: string } | undefined;
+    | { lotId?: string; startAt?: string; endAt?: string; methodId?: string }
+    | undefined;
   ReceiptDetail: { paymentId: string; shouldExport?: boolean };
   EditProfile: undefined;
   ChangePhone: undefined;

@@ -192,3 +192,33 @@ test('Retry keeps a preset amount fixed', async () => {
   expect(screen.getByRole('button', { name: 'Pay ¥1,100' })).toBeEnabled();
   expect(screen.queryByLabelText(AMOUNT_LABEL)).toBeNull();
 });
+
+test('Retry keeps the method of the failed payment instead of the default', async () => {
+  const wallet = buildMethod({
+    id: 'method-paypay',
+    kind: 'paypay',
+    brand: null,
+    last4: null,
+    isDefault: false,
+  });
+  const payment = { ...DECLINED_PAYMENT, methodId: wallet.id };
+  const { paymentGateway } = await openShop({
+    handlers: {
+      listPaymentMethods: () => buildList([buildMethod(), wallet]),
+      getPayment: () => payment,
+    },
+  });
+  paymentGateway.paymentResults.push(payment, payment);
+  await fillField(AMOUNT_LABEL, '1100');
+  await press(/Visa/);
+  await press(/PayPay/, 'radio');
+  await pressGuardedButton('Pay ¥1,100');
+
+  await pressGuardedButton('Retry');
+  await pressGuardedButton('Pay ¥1,100');
+
+  expect(paymentGateway.calls.map(([, order]) => order.methodId)).toEqual([
+    wallet.id,
+    wallet.id,
+  ]);
+});

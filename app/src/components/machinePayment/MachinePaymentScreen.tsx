@@ -28,7 +28,7 @@ export function MachinePaymentScreen({
 }: ScreenProps<'MachinePayment'>): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const machinePayment = useMachinePayment(route.params?.ticketIds);
+  const machinePayment = useMachinePayment(route.params);
   const { token, methods, tickets } = machinePayment;
   const codeSize = Math.floor(
     Math.min(

@@ -36,7 +36,8 @@ export function NewReservationScreen({
   const selection = useWindowSelection(lotId, initialWindow);
   const checkout = useReservationCheckout(
     step === 'review' ? lotId : null,
-    selection
+    selection,
+    params.methodId
   );
   useBackGuard(hasPreviousStep && !checkout.isSubmitting, openPreviousStep);
 

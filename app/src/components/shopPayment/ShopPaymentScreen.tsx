@@ -19,7 +19,7 @@ export function ShopPaymentScreen({
 }: ScreenProps<'ShopPayment'>): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { shopId, presetAmountYen, typedAmountYen } = route.params;
+  const { shopId, methodId, presetAmountYen, typedAmountYen } = route.params;
   const shopQuery = useApiQuery('getShop', { params: { id: shopId } });
 
   if (hasErrorCode(shopQuery.error, 'shop_not_found')) {
@@ -47,6 +47,7 @@ export function ShopPaymentScreen({
       shop={shopQuery.data}
       presetAmountYen={presetAmountYen}
       initialAmountText={String(typedAmountYen ?? '')}
+      initialMethodId={methodId}
     />
   ) : (
     <Screen title={t('shopPayment.title')}>

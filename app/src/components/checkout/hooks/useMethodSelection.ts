@@ -36,16 +36,17 @@ export function usePaymentMethods(): UseQueryResult<Page<PaymentMethod>> {
   return useApiQuery('listPaymentMethods', {}, PERSISTED_QUERY_OPTIONS);
 }
 
-/** Starts with the default method, and switches to one that the user adds meanwhile. netYen is null while unknown. */
+/** Starts with initialMethodId or the default method, and switches to one that the user adds meanwhile. netYen is null while unknown. */
 export function useMethodSelection(
   context: PaymentContext,
-  netYen: number | null
+  netYen: number | null,
+  initialMethodId: string | undefined
 ): MethodSelection {
   const { serverClock } = useServices();
   const limits = useClientConfig()?.methodLimits;
   const query = usePaymentMethods();
   const methods = query.data?.items;
-  const [selectedId, selectMethod] = useState<string | null>(null);
+  const [selectedId, selectMethod] = useState(initialMethodId);
   // A cached list may lack a method from another device, which must not replace the default.
   useAddedItem(query.isFetchedAfterMount ? methods : undefined, ({ id }) =>
     selectMethod(id)

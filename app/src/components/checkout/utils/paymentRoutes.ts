@@ -30,7 +30,7 @@ function replaceWith<Name extends ScreenName>(
   return StackActions.replace(name, params);
 }
 
-/** Returns the action that reopens the screen on which a failed payment started. */
+/** Returns the action that reopens the screen on which a failed payment started, with the same choices. */
 export function buildRetryAction(
   {
     channel,
@@ -38,21 +38,23 @@ export function buildRetryAction(
     lotId,
     sessionId,
     shopId,
+    methodId: paymentMethodId,
     grossYen,
     purchase,
     retryQuote,
   }: Payment,
   { ticketIds, presetAmountYen }: RootStackParamList['PaymentResult']
 ): StackActionType {
+  const methodId = paymentMethodId ?? undefined;
   if (channel === 'machine') {
-    return replaceWith('MachinePayment', { ticketIds });
+    return replaceWith('MachinePayment', { methodId, ticketIds });
   }
   if (shopId) {
     return replaceWith(
       'ShopPayment',
       presetAmountYen === grossYen
-        ? { shopId, presetAmountYen }
-        : { shopId, typedAmountYen: grossYen }
+        ? { shopId, methodId, presetAmountYen }
+        : { shopId, methodId, typedAmountYen: grossYen }
     );
   }
   return context === 'reservation'
@@ -60,12 +62,14 @@ export function buildRetryAction(
         lotId: lotId ?? undefined,
         startAt: purchase.startAt ?? undefined,
         endAt: purchase.endAt ?? undefined,
+        methodId,
       })
     : replaceWith('PayParking', {
         lotId: String(lotId),
         stallNo: String(purchase.stallNo),
         sessionId: sessionId ?? undefined,
         quote: retryQuote ?? undefined,
+        methodId,
         ticketIds,
       });
 }

@@ -4,6 +4,7 @@ import {
   type DevicePosition,
 } from '../../../hooks/useDevicePosition';
 import { useAuth } from '../../../providers/AuthProvider';
+import type { RootStackParamList } from '../../../types/navigation';
 import {
   useMethodSelection,
   useTicketSelection,
@@ -22,10 +23,12 @@ export interface MachinePayment extends RotatingQrToken {
   needsMethod: boolean;
 }
 
-export function useMachinePayment(initialTicketIds?: string[]): MachinePayment {
+export function useMachinePayment(
+  params: RootStackParamList['MachinePayment']
+): MachinePayment {
   const isLightUser = useAuth().user?.tier === 'light';
-  const methods = useMethodSelection('parking', null);
-  const tickets = useTicketSelection(initialTicketIds);
+  const methods = useMethodSelection('parking', null, params?.methodId);
+  const tickets = useTicketSelection(params?.ticketIds);
   const watchedPosition = useDevicePosition(isLightUser);
   const position = isLightUser ? watchedPosition.position : null;
   const ticketIds = tickets.selectedTickets.map(({ id }) => id);

@@ -64,7 +64,7 @@ export function useParkingCheckout(
   const tickets = useTicketSelection(params.ticketIds);
   const discount = calculateTicketDiscount(tickets.selectedTickets, fee);
   const netYen = fee.feeYen - discount.discountYen;
-  const methods = useMethodSelection('parking', netYen);
+  const methods = useMethodSelection('parking', netYen, params.methodId);
 
   return {
     ...quoteState,

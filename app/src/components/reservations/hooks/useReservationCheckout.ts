@@ -26,7 +26,8 @@ export interface ReservationCheckout {
  */
 export function useReservationCheckout(
   lotId: string | null,
-  { window, errorCode }: WindowSelection
+  { window, errorCode }: WindowSelection,
+  initialMethodId: string | undefined
 ): ReservationCheckout {
   const invalidateRoutes = useInvalidateRoutes();
   const booking = {
@@ -44,7 +45,8 @@ export function useReservationCheckout(
   );
   const methodSelection = useMethodSelection(
     'reservation',
-    feeQuery.data?.feeYen ?? null
+    feeQuery.data?.feeYen ?? null,
+    initialMethodId
   );
   const { mutate, reset, error, isIdle, isPending } = usePaymentSubmission();
   // Once a request was sent, the user's own booking may be what holds the slot, so only the server can refuse it.

@@ -26,12 +26,14 @@ interface Props {
   /** Replaces the amount field. */
   presetAmountYen: number | undefined;
   initialAmountText: string;
+  initialMethodId: string | undefined;
 }
 
 export function ShopCheckout({
   shop,
   presetAmountYen,
   initialAmountText,
+  initialMethodId,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -40,7 +42,11 @@ export function ShopCheckout({
   const hasInput = amountText.trim() !== '';
   const { data: amountYen = null, error: amountError } =
     shopAmountSchema.safeParse(presetAmountYen ?? amountText);
-  const methodSelection = useMethodSelection('shop', amountYen);
+  const methodSelection = useMethodSelection(
+    'shop',
+    amountYen,
+    initialMethodId
+  );
   const submission = usePaymentSubmission();
 
   function submitPayment(): void {
