@@ -2,7 +2,7 @@ import { isPaymentUnfinished } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../types/navigation';
-import { ErrorState, LoadingState, Screen } from '../common';
+import { LoadingScreen } from './components/LoadingScreen';
 import { FailedResult } from './components/result/FailedResult';
 import { PaidResult } from './components/result/PaidResult';
 import { ReversedResult } from './components/result/ReversedResult';
@@ -20,13 +20,11 @@ export function PaymentResultScreen({
 
   if (!payment) {
     return (
-      <Screen title={t('checkout.result.title')}>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
+      <LoadingScreen
+        title={t('checkout.result.title')}
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
 

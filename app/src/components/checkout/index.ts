@@ -5,6 +5,7 @@ import { PaymentResultScreen } from './PaymentResultScreen';
 export { ActionPage } from './components/ActionPage';
 export { DoubleTapGuard } from './components/DoubleTapGuard';
 export { FeeLineItems } from './components/FeeLineItems';
+export { LoadingScreen } from './components/LoadingScreen';
 export { MethodBadge } from './components/MethodBadge';
 export { MethodPicker } from './components/MethodPicker';
 export { MethodRow } from './components/MethodRow';

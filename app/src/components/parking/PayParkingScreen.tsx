@@ -4,14 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { hasErrorCode } from '../../services/RequestError';
 import type { ScreenProps } from '../../types/navigation';
-import { MethodSection } from '../checkout';
-import {
-  Banner,
-  ErrorState,
-  LoadingState,
-  Screen,
-  LocationAccessButton,
-} from '../common';
+import { LoadingScreen, MethodSection } from '../checkout';
+import { Banner, LocationAccessButton, Screen } from '../common';
 import { FeeBreakdown } from './components/FeeBreakdown';
 import { PayFooter } from './components/PayFooter';
 import { QuotePanel } from './components/QuotePanel';
@@ -60,21 +54,16 @@ export function PayParkingScreen({
   }
   if (!quote || !lot) {
     return (
-      <Screen title={t('parking.title')}>
-        {error ? (
-          <ErrorState
-            error={error}
-            onRetry={() => {
-              void lotQuery.refetch();
-              if (checkout.error) {
-                checkout.requestQuote();
-              }
-            }}
-          />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
+      <LoadingScreen
+        title={t('parking.title')}
+        error={error}
+        onRetry={() => {
+          void lotQuery.refetch();
+          if (checkout.error) {
+            checkout.requestQuote();
+          }
+        }}
+      />
     );
   }
   return (

@@ -6,15 +6,8 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../types/navigation';
-import {
-  AppText,
-  ErrorState,
-  ListGroup,
-  ListRow,
-  LoadingState,
-  Panel,
-  Screen,
-} from '../common';
+import { LoadingScreen } from '../checkout';
+import { AppText, ListGroup, ListRow, Panel } from '../common';
 import { InaccuracyNote } from './components/InaccuracyNote';
 import { LotIllustration } from './components/LotIllustration';
 import { StallForm } from './components/StallForm';
@@ -34,13 +27,11 @@ export function StallEntryScreen({
 
   if (!lot) {
     return (
-      <Screen title={t('parking.title')}>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <LoadingState />
-        )}
-      </Screen>
+      <LoadingScreen
+        title={t('parking.title')}
+        error={error}
+        onRetry={refetch}
+      />
     );
   }
   return (

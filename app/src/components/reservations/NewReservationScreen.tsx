@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import type { ScreenProps } from '../../types/navigation';
-import { QueryBoundary, Screen } from '../common';
+import { LoadingScreen } from '../checkout';
 import { LotStep } from './components/lotStep/LotStep';
 import { ReviewStep } from './components/reviewStep/ReviewStep';
 import { TimeStep } from './components/timeStep/TimeStep';
@@ -55,9 +55,11 @@ export function NewReservationScreen({
   }
   if (!lotQuery.data) {
     return (
-      <Screen title={t('reservations.new')}>
-        <QueryBoundary query={lotQuery}>{() => null}</QueryBoundary>
-      </Screen>
+      <LoadingScreen
+        title={t('reservations.new')}
+        error={lotQuery.error}
+        onRetry={lotQuery.refetch}
+      />
     );
   }
   return step === 'review' && selection.window ? (

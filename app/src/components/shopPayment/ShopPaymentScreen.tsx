@@ -10,7 +10,7 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { hasErrorCode } from '../../services/RequestError';
 import type { ScreenProps } from '../../types/navigation';
-import { QueryBoundary, Screen } from '../common';
+import { LoadingScreen } from '../checkout';
 import { ShopCheckout } from './components/ShopCheckout';
 import { UnusableCode } from './components/UnusableCode';
 
@@ -50,8 +50,10 @@ export function ShopPaymentScreen({
       initialMethodId={methodId}
     />
   ) : (
-    <Screen title={t('shopPayment.title')}>
-      <QueryBoundary query={shopQuery}>{() => null}</QueryBoundary>
-    </Screen>
+    <LoadingScreen
+      title={t('shopPayment.title')}
+      error={shopQuery.error}
+      onRetry={shopQuery.refetch}
+    />
   );
 }
