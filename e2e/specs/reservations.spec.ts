@@ -141,7 +141,7 @@ for (const language of LANGUAGES) {
     await phone.press(t('reservations.cancel.confirmWithoutRefund'));
     await phone.press(t('common.done'));
 
-    await phone.press(t('reservations.card.directions'));
+    await phone.press(t('reservations.card.lot'));
     await expect(
       phone.page.getByRole('heading', { name: LOT_NAME })
     ).toBeVisible();

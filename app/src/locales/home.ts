@@ -48,13 +48,13 @@ export const home = defineMessages({
     viewPayment: 'お支払い状況を見る',
     dismiss: {
       label: '{{stall}}を非表示にする',
-      title: 'この駐車を非表示にしますか？',
+      title: '非表示にしますか？',
       message:
         '非表示にしても、精算や料金の取消は行われません。車室番号を入力すると再び表示できます。',
       confirm: '非表示にする',
     },
     otherSessions: 'ほかの駐車',
     nearby: '近くの駐車場で精算',
-    shop: { title: 'お店で支払う', hint: 'レジのQRコードを読み取ります' },
+    shop: { title: 'お店で支払う', hint: 'レジのQRを読み取る' },
   },
 });

@@ -36,7 +36,7 @@ export const machinePayment = defineMessages({
     instruction: '精算機の読み取り部にかざしてください',
     codeLabel: '精算用QRコード',
     newCodeIn: 'コードの更新まで',
-    waiting: '精算機の読み取りを待っています…',
+    waiting: '読み取りを待っています…',
     refused: '精算されていません',
     offlineWithCode:
       'オフラインですが、このコードは使えます。結果は接続が戻りしだい表示します。',
@@ -45,8 +45,7 @@ export const machinePayment = defineMessages({
       '位置情報がずれている可能性があります。コードは現在地から300m以内の精算機でのみ使えます。',
     noMethod: {
       title: 'お支払い方法を登録',
-      message:
-        'カードの追加またはコード決済の連携が終わると、ここにコードが表示されます。',
+      message: 'カードかコード決済を登録すると、ここにQRコードが表示されます。',
     },
     location: {
       update: '現在地を更新',

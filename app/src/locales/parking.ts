@@ -41,7 +41,6 @@ export const parking = defineMessages({
     },
     pay: {
       toPay: 'To pay',
-      enteredAt: 'In at {{time}}',
       discount: '{{fee}} − {{discount}} in tickets',
       nextIncrease: 'Fee goes up to {{amount}} at {{time}}',
       increaseAfterHold: 'Fee goes up to {{amount}} when the hold ends',
@@ -49,7 +48,7 @@ export const parking = defineMessages({
       forfeited:
         '{{amount}} of ticket value will be lost. Tickets give no change.',
       breakdown: 'Breakdown',
-      priceHold: 'This price holds for {{time}}',
+      priceHold: 'Price held · {{time}} left',
       holdEnded: 'The price hold ended',
       renew: 'Get the new price',
       priceChanged:
@@ -99,11 +98,11 @@ export const parking = defineMessages({
     },
     pay: {
       toPay: 'お支払い金額',
-      enteredAt: '{{time}} 入庫',
       discount: '{{fee}} − サービス券 {{discount}}',
       nextIncrease: '{{time}}から駐車料金は {{amount}} になります',
       increaseAfterHold: '有効時間後の駐車料金は {{amount}} になります',
-      timeTicketValue: '{{minutes}}分無料は、この駐車場では{{amount}}分です。',
+      timeTicketValue:
+        '{{minutes}}分無料は、この駐車場では{{amount}}相当です。',
       forfeited: 'サービス券の{{amount}}分は無効になり、おつりは出ません。',
       breakdown: '料金の内訳',
       priceHold: 'この料金の有効時間 残り {{time}}',

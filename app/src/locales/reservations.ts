@@ -32,13 +32,13 @@ export const reservations = defineMessages({
       freeUntil: 'Free to cancel until {{time}}',
       refund: 'Refund {{amount}}',
       noRefund: 'Not refundable',
-      directions: 'Directions',
+      lot: 'Lot details',
       receipt: 'Receipt',
       payment: 'Payment',
       bookAgain: 'Book again',
     },
     cancel: {
-      title: 'Cancel this booking?',
+      title: 'Cancel this reservation?',
       refund: {
         title: 'Full refund: {{amount}}',
         message: 'It goes back to the method you paid with.',
@@ -46,7 +46,7 @@ export const reservations = defineMessages({
       noRefund: {
         title: 'No refund',
         message:
-          "Free cancellation ended 1 hour before the start, so you won't get the {{amount}} back.",
+          "It starts in less than 1 hour, so you won't get the {{amount}} back.",
       },
       noCharge: {
         title: 'No charge',
@@ -134,7 +134,7 @@ export const reservations = defineMessages({
       freeUntil: '{{time}}までキャンセル無料',
       refund: '返金 {{amount}}',
       noRefund: '返金対象外',
-      directions: '行き方',
+      lot: '駐車場情報',
       receipt: '領収書',
       payment: 'お支払い',
       bookAgain: 'もう一度予約',

@@ -19,7 +19,7 @@ export const shopPayment = defineMessages({
   ja: {
     title: 'お店でお支払い',
     amount: 'お支払い金額（円）',
-    amountHint: 'お店の方に確認した金額を入力してください。',
+    amountHint: 'お会計の金額を入力してください。',
     amountNeeded: 'お支払い金額を入力してください。',
     presetAmount: 'お店が指定した金額',
     cashierNote:

@@ -76,7 +76,9 @@ export function ScanCodeScreen({
       }
     >
       <Viewfinder camera={camera} onScan={openCode} />
-      <AppText isCentered>{t(`scanner.instructions.${tier}`)}</AppText>
+      <AppText isCentered maxFontSizeMultiplier={1.3}>
+        {t(`scanner.instructions.${tier}`)}
+      </AppText>
     </Screen>
   );
 }

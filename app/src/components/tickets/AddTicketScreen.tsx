@@ -28,7 +28,9 @@ function TicketScanner({
   ) : (
     <>
       <Viewfinder camera={camera} onScan={onScan} />
-      <AppText isCentered>{t('tickets.add.instruction')}</AppText>
+      <AppText isCentered maxFontSizeMultiplier={1.3}>
+        {t('tickets.add.instruction')}
+      </AppText>
     </>
   );
 }

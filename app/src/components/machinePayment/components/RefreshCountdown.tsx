@@ -17,8 +17,12 @@ export function RefreshCountdown({
   return (
     <View accessible role="timer" style={styles.countdown}>
       <View style={styles.labels}>
-        <AppText color="textSecondary">{t('machinePayment.newCodeIn')}</AppText>
-        <AppText variant="title">{t('format.seconds', { seconds })}</AppText>
+        <AppText color="textSecondary" maxFontSizeMultiplier={1.3}>
+          {t('machinePayment.newCodeIn')}
+        </AppText>
+        <AppText variant="title" maxFontSizeMultiplier={1.3}>
+          {t('format.seconds', { seconds })}
+        </AppText>
       </View>
       <ProgressBar fraction={seconds / QR_TOKEN_TTL_SECONDS} />
     </View>

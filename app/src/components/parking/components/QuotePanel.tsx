@@ -51,7 +51,7 @@ export function QuotePanel({
         quote.stallNo
       )}
       detail={formatter.joinParts(
-        t('parking.pay.enteredAt', {
+        t('parking.session.since', {
           time: formatter.formatTime(quote.entryAt),
         }),
         formatter.formatDuration(

@@ -17,11 +17,15 @@ export function ShopHeading({ shop }: Props): ReactNode {
     <View style={styles.row}>
       <IconTile icon={Store} />
       <View style={styles.text}>
-        <AppText role="heading" variant="button">
+        <AppText role="heading" variant="button" maxFontSizeMultiplier={1.3}>
           {formatter.localize(shop.name, shop.nameEn)}
         </AppText>
         {address ? (
-          <AppText variant="small" color="textSecondary">
+          <AppText
+            variant="small"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}
+          >
             {address}
           </AppText>
         ) : null}

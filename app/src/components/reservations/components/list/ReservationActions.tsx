@@ -53,7 +53,7 @@ export function ReservationActions({
       {isUpcomingPhase(phase) ? (
         <Action
           icon={MapPin}
-          label={t('reservations.card.directions')}
+          label={t('reservations.card.lot')}
           onPress={() => navigation.navigate('LotDetail', { lotId })}
         />
       ) : (
