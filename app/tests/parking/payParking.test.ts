@@ -1,5 +1,5 @@
 import { getErrorMessage, MINUTE_MS } from '@komadome/core';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { buildList, buildTicket } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
@@ -121,7 +121,8 @@ test('the second tap of a double tap that opened the screen does not pay', async
   const { paymentGateway } = await openPayParking();
   await advanceTime(300);
 
-  await press('Pay ¥1,100');
+  // fireEvent would call PayButton's own onPress prop, which is outside the guard.
+  await userEvent.press(queryPayButton());
 
   expect(paymentGateway.calls).toEqual([]);
 });
