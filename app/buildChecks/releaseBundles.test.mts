@@ -24,6 +24,13 @@ const HERMESC_PATH = path.join(
   ],
   'hermesc'
 );
+
+/** The Linux compiler is a static x86-64 binary, so other architectures run it in QEMU. */
+function runHermesCompiler(options) {
+  return process.platform === 'linux' && process.arch !== 'x64'
+    ? execFileSync('qemu-x86_64', [HERMESC_PATH, ...options])
+    : execFileSync(HERMESC_PATH, options);
+}
 const UNLINKED_PACKAGES = {
   ios: ['react-native-vision-camera-barcode-scanner'],
   android: [],
@@ -93,7 +100,7 @@ for (const platform of ['ios', 'android']) {
 
     test('compiles with Hermes to at most 5.5 MB of bytecode', (context) => {
       const bytecodePath = `${bundlePath}.hbc`;
-      execFileSync(HERMESC_PATH, [
+      runHermesCompiler([
         '-O',
         '-w',
         '-emit-binary',

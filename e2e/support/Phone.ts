@@ -38,7 +38,11 @@ export class Phone {
         user && { token: user.token, user: userSchema.parse(user) }
       ),
     };
-    await this.page.setExtraHTTPHeaders({ 'accept-language': language });
+    await this.page.route('**/actions/**', (route) =>
+      route.continue({
+        headers: { ...route.request().headers(), 'accept-language': language },
+      })
+    );
     await this.page.route(
       '**/blank',
       (route) =>

@@ -16,7 +16,7 @@ export const format = defineMessages({
     minutes: '{{minutes}}\u00a0min',
     hours: '{{hours}}\u00a0h',
     hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
-    rate: '{{amount}}\u00a0/\u00a0{{minutes}}\u00a0min',
+    rate: '{{amount}}\u00a0/ {{minutes}}\u00a0min',
     stall: 'Stall\u00a0{{stallNo}}',
     yenOff: '{{amount}} off',
     minutesFree: '{{minutes}} min free',

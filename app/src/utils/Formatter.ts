@@ -179,7 +179,7 @@ export class Formatter {
   }
 
   formatMethod(method: MethodSummary): string {
-    return formatMethodName(method, this.language);
+    return formatMethodName(method, this.language).replace('• ', '•\u00a0');
   }
 
   /** Accepts a thrown error or an error code, such as a failureCode or the message of a schema issue. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { AmountText } from './AmountText';
-import { AppText } from './AppText';
+import { AppText, MaxTextScaleContext } from './AppText';
 import { Panel } from './Panel';
 
 interface Props {
@@ -23,21 +23,23 @@ export function AmountPanel({
 }: Props): ReactNode {
   return (
     <Panel isMain style={styles.panel}>
-      <AppText color="textSecondary" isCentered>
-        {label}
-      </AppText>
-      <AmountText>{amount}</AmountText>
-      {title ? (
-        <AppText isBold isCentered>
-          {title}
+      <MaxTextScaleContext value={1.5}>
+        <AppText color="textSecondary" isCentered>
+          {label}
         </AppText>
-      ) : null}
-      {detail ? (
-        <AppText variant="small" color="textSecondary" isCentered>
-          {detail}
-        </AppText>
-      ) : null}
-      {children}
+        <AmountText>{amount}</AmountText>
+        {title ? (
+          <AppText isBold isCentered>
+            {title}
+          </AppText>
+        ) : null}
+        {detail ? (
+          <AppText variant="small" color="textSecondary" isCentered>
+            {detail}
+          </AppText>
+        ) : null}
+        {children}
+      </MaxTextScaleContext>
     </Panel>
   );
 }

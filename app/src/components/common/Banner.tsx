@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasIconSpace } from '../../hooks/useHasIconSpace';
 import { colors, radii, spacing, type Tone } from '../../theme';
 import { AppText } from './AppText';
 
@@ -30,6 +31,7 @@ export function Banner({
   tone = 'accent',
   icon: Icon = TONE_ICONS[tone],
 }: Props): ReactNode {
+  const hasIconSpace = useHasIconSpace();
   useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
@@ -37,9 +39,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
     >
-      <View>
-        <Icon size={20} color={colors[tone]} />
-      </View>
+      {hasIconSpace && <Icon size={20} color={colors[tone]} />}
       <View style={styles.text}>
         {title ? (
           <AppText color={tone} isBold>

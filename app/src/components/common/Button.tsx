@@ -71,6 +71,7 @@ export function Button({
         aria-busy={isLoading}
         style={[
           styles.button,
+          variant === 'secondary' && styles.outlined,
           background && [
             styles.filled,
             { backgroundColor: colors[isUnavailable ? 'control' : background] },
@@ -116,6 +117,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
   },
   filled: { minHeight: 56, paddingVertical: spacing.md },
+  outlined: { borderWidth: 1, borderColor: colors.border },
   labelRow: {
     flexDirection: 'row',
     alignItems: 'center',

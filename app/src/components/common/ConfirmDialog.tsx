@@ -36,7 +36,8 @@ export function ConfirmDialog({
   return (
     <Dialog
       title={title}
-      onClose={onCancel}
+      // A request that is under way cannot be called back.
+      onClose={() => !isLoading && onCancel()}
       footer={
         <>
           <ErrorBanner error={error} />
@@ -50,6 +51,7 @@ export function ConfirmDialog({
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="secondary"
+            isDisabled={isLoading}
             onPress={onCancel}
           />
         </>

@@ -63,7 +63,12 @@ export function Dialog({
         >
           <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
             <View style={styles.header}>
-              <AppText role="heading" variant="button" style={styles.title}>
+              <AppText
+                role="heading"
+                variant="button"
+                maxFontSizeMultiplier={1.4}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               <IconButton

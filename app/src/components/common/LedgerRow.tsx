@@ -6,7 +6,7 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextRelativeWidth } from '../../hooks/useTextRelativeWidth';
+import { useHasIconSpace } from '../../hooks/useHasIconSpace';
 import { colors, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -49,7 +49,7 @@ export function LedgerRow({
   onPress,
   action,
 }: Props): ReactNode {
-  const hasIconSpace = useTextRelativeWidth() >= MIN_ICON_WINDOW_WIDTH;
+  const hasIconSpace = useHasIconSpace(MIN_ICON_WINDOW_WIDTH);
   const content = (
     <>
       {hasIconSpace && <IconTile icon={icon} color={iconColor} />}

@@ -2,15 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextRelativeWidth } from '../../hooks/useTextRelativeWidth';
+import { useHasIconSpace } from '../../hooks/useHasIconSpace';
 import { colors, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { SelectionIndicator, type Selection } from './SelectionIndicator';
 import { Touchable } from './Touchable';
-
-/** With larger text, the title needs the icon's space. */
-const MIN_ICON_WINDOW_WIDTH = 240;
 
 interface Props {
   title: string;
@@ -42,7 +39,7 @@ export function ListRow({
   onPress,
   isDisabled,
 }: Props): ReactNode {
-  const hasIconSpace = useTextRelativeWidth() >= MIN_ICON_WINDOW_WIDTH;
+  const hasIconSpace = useHasIconSpace();
   const tile =
     leading ??
     (icon && (
