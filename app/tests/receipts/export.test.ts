@@ -159,3 +159,29 @@ test('the list shows a refund on return to the tab, and stays readable offline',
   expect(screen.getByText('Today 14:20 · Refunded')).toBeOnTheScreen();
   expect(screen.getByText(/Newer receipts may be missing/)).toBeOnTheScreen();
 });
+
+test('Back is blocked during an export, so that the recorded copy is delivered', async () => {
+  const { createPdf, getSharedHtml } = await openReceipts();
+  let finishPdf;
+  createPdf.mockImplementationOnce(
+    (html) => new Promise((resolve) => (finishPdf = () => resolve({ html })))
+  );
+  await exportPdf('Aoba Ltd');
+
+  await press('Back');
+  expect(screen.queryByText('Discard what you entered?')).toBeNull();
+  await applyChange(finishPdf);
+
+  expect(getSharedHtml()).toContain('Issued to Aoba Ltd');
+});
+
+test("the CSV export's connection error is cleared on reconnection", async () => {
+  const { device } = await openReceipts();
+  await applyChange(() => device.update({ isOnline: false }));
+  await press('Export CSV');
+  expect(screen.getByText('Connection needed.')).toBeOnTheScreen();
+
+  await applyChange(() => device.update({ isOnline: true }));
+
+  expect(screen.queryByText('Connection needed.')).toBeNull();
+});

@@ -26,7 +26,8 @@ interface Props {
 function LoadedReceipt({ receipt, shouldExport }: Props): ReactNode {
   const { t } = useTranslation();
   const receiptExport = useReceiptExport(receipt, shouldExport);
-  const { nextCopy, language, file, canSetAddressee } = receiptExport;
+  const { nextCopy, language, file, canSetAddressee, isExporting } =
+    receiptExport;
   const title = t(
     `receipts.document.${receipt.invoice ? 'receipt' : 'statement'}`
   );
@@ -47,7 +48,7 @@ function LoadedReceipt({ receipt, shouldExport }: Props): ReactNode {
             label={t('receipts.exportPdf')}
             icon={FileDown}
             needsConnection
-            isLoading={receiptExport.isExporting}
+            isLoading={isExporting}
             onPress={() => receiptExport.setIsDialogOpen(true)}
           />
         </>
@@ -58,7 +59,9 @@ function LoadedReceipt({ receipt, shouldExport }: Props): ReactNode {
         <ExportDialog receiptExport={receiptExport} />
       )}
       <DiscardGuard
-        hasUnsavedInput={canSetAddressee && nextCopy.addressee !== null}
+        hasUnsavedInput={
+          canSetAddressee && nextCopy.addressee !== null && !isExporting
+        }
       />
     </Screen>
   );

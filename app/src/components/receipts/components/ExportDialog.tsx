@@ -1,6 +1,7 @@
-import type { Language } from '@komadome/core';
+import { LANGUAGES } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES } from '../../../locales/languageNames';
 import {
   Banner,
   Button,
@@ -11,10 +12,10 @@ import {
 } from '../../common';
 import type { ReceiptExport } from '../hooks/useReceiptExport';
 
-const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [
-  { value: 'ja', label: '日本語' },
-  { value: 'en', label: 'English' },
-];
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
 
 interface Props {
   receiptExport: ReceiptExport;

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { useInvalidateRoutes } from '../../../hooks/useApiQuery';
+import { useBackGuard } from '../../../hooks/useBackGuard';
 import { useLanguage } from '../../../providers/LanguageProvider';
 import { useServices } from '../../../providers/ServicesContext';
 import type { LocalFile } from '../../../services/DocumentExporter';
@@ -50,6 +51,9 @@ export function useReceiptExport(
     mutationFn: (options: ExportOptions) => issuer.issuePdf(options),
     onSettled: () => invalidateRoutes('getReceipt'),
   });
+
+  // Leaving would record an export whose PDF the user never receives.
+  useBackGuard(isPending);
 
   const submitExport = handleSubmit(({ addressee = null }) => {
     // The dialog closes first, because iOS dismisses a share sheet together with the modal that presented it.

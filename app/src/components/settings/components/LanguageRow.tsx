@@ -1,13 +1,11 @@
-import { LANGUAGES, type Language, type LocalizedText } from '@komadome/core';
+import { LANGUAGES, type Language } from '@komadome/core';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LANGUAGE_NAMES } from '../../../locales/languageNames';
 import { useLanguage } from '../../../providers/LanguageProvider';
 import { Dialog, ListRow } from '../../common';
-
-/** Never translated, so that a user who cannot read the current language finds their own. */
-const LANGUAGE_NAMES: LocalizedText = { ja: '日本語', en: 'English' };
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
