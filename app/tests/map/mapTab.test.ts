@@ -81,6 +81,22 @@ test('marks the pins as outdated while the server fails', async () => {
   expect(screen.queryByText(/data as of/)).toBeNull();
 });
 
+test('retries a failed search after 3 s while the socket is connected', async () => {
+  const { api } = await openMap();
+  const { searchLots } = api.handlers;
+  api.handlers.searchLots = () => 'service_unavailable';
+  await press('Zoom out');
+  expect(screen.getByText(/^Not updating/)).toBeTruthy();
+
+  api.handlers.searchLots = searchLots;
+  await advanceTime(3500);
+  expect(screen.queryByText(/^Not updating/)).toBeNull();
+
+  const recoveredCount = countSearches(api);
+  await advanceTime(9000);
+  expect(countSearches(api)).toBe(recoveredCount);
+});
+
 test('stores only the last search, and offers its pins offline in another area', async () => {
   const { device, storage, relaunch } = await openMap({
     lots: [buildLot(), buildLot({ id: 'umeda', name: 'Umeda', ...OSAKA })],

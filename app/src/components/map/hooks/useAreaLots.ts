@@ -13,9 +13,10 @@ import { useMemo } from 'react';
 import { buildQueryKey, useApiQuery } from '../../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { padBox } from '../utils/camera';
+import { hasLastFetchFailed } from '../utils/hasLastFetchFailed';
 import { useLastResponse } from './useLastResponse';
 import { useLotUpdates } from './useLotUpdates';
-import { hasLastFetchFailed, useStaleSince } from './useStaleSince';
+import { useStaleSince } from './useStaleSince';
 
 /** Pins just beyond the edges are ready when a pan reveals them. */
 const AREA_PADDING_RATIO = 0.2;

@@ -8,19 +8,27 @@ import {
   useLiveEvent,
 } from '../../../hooks/useLiveEvent';
 import { useServices } from '../../../providers/ServicesContext';
+import {
+  hasLastFetchFailed,
+  type QueryOutcome,
+} from '../utils/hasLastFetchFailed';
 
 /** A dead socket can report connected, so a subscribed screen still refetches at this interval. */
 export const SUBSCRIBED_REFETCH_INTERVAL_MS = MINUTE_MS;
 
-/** Keeps query current while the screen is active: by lot:update within area, or by polling without a socket or an area. */
+/** Keeps query current while the screen is active: by lot:update within area, or by polling without a socket, without an area or after a failed fetch. */
 export function useLotUpdates(
-  query: Pick<UseQueryResult, 'refetch'>,
+  query: QueryOutcome & Pick<UseQueryResult, 'refetch'>,
   area: BoundingBox | null,
   onLotUpdate: (lot: Lot) => void
 ): void {
   const { liveUpdates } = useServices();
   const isActive = useIsScreenActive();
   const isSubscribed = useIsSocketConnected() && area !== null;
+  const intervalMs =
+    isSubscribed && !hasLastFetchFailed(query)
+      ? SUBSCRIBED_REFETCH_INTERVAL_MS
+      : POLL_INTERVAL_MS;
   const refetchQuery = useEffectEvent(() =>
     query.refetch({ cancelRefetch: false })
   );
@@ -34,16 +42,18 @@ export function useLotUpdates(
   }, [liveUpdates, isActive, area]);
 
   useEffect(() => {
+    if (isActive) {
+      void refetchQuery();
+    }
+  }, [isActive, isSubscribed]);
+
+  useEffect(() => {
     if (!isActive) {
       return undefined;
     }
-    void refetchQuery();
-    const timer = setInterval(
-      () => refetchQuery(),
-      isSubscribed ? SUBSCRIBED_REFETCH_INTERVAL_MS : POLL_INTERVAL_MS
-    );
+    const timer = setInterval(() => refetchQuery(), intervalMs);
     return () => clearInterval(timer);
-  }, [isActive, isSubscribed]);
+  }, [isActive, intervalMs]);
 
   useLiveEvent('lot:update', onLotUpdate);
 }

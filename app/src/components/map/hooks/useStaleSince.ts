@@ -1,20 +1,13 @@
 import { toEpochMs, type Instant } from '@komadome/core';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useHasPassed } from '../../../hooks/useServerTime';
+import {
+  hasLastFetchFailed,
+  type QueryOutcome,
+} from '../utils/hasLastFetchFailed';
 import { SUBSCRIBED_REFETCH_INTERVAL_MS } from './useLotUpdates';
 
 const MAX_CURRENT_AGE_MS = 5 * SUBSCRIBED_REFETCH_INTERVAL_MS;
-
-type QueryOutcome = Pick<
-  UseQueryResult,
-  'isError' | 'dataUpdatedAt' | 'errorUpdatedAt'
->;
-
-/** Unlike query.isError alone, this stays true while the next attempt is in flight. */
-export function hasLastFetchFailed(query: QueryOutcome): boolean {
-  return query.isError || query.errorUpdatedAt > query.dataUpdatedAt;
-}
 
 /** Returns fetchedAt when the data can no longer be presented as live: offline, after a failed fetch, or by age. */
 export function useStaleSince(
