@@ -71,6 +71,37 @@ test('confirming the same number within 60 s returns to its code', async () => {
   expect(screen.getByText('We sent it to 090-1111-2222.')).toBeOnTheScreen();
 });
 
+test('a code that was sent before going back can still be entered', async () => {
+  const { api } = await requestCode();
+  api.handlers.sendSmsCode = () => 'sms_resend_too_early';
+  await press('Back');
+  await press(/^Full member sign-up/);
+
+  await fillField('Mobile number', '09033334444');
+  await press('Send code');
+  expect(screen.getByText(ERRORS.sms_resend_too_early.en)).toBeOnTheScreen();
+
+  await fillField('Mobile number', '09011112222');
+  await press('Send code');
+  expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
+});
+
+test('Back is blocked while the code is being verified', async () => {
+  let sendResponse;
+  await requestCode({
+    verifySmsCode: () => new Promise((resolve) => (sendResponse = resolve)),
+  });
+  await fillField('6-digit code', '123456');
+
+  await press('Back');
+  await applyChange(() =>
+    sendResponse({ token: 'token', user: FULL_MEMBER, revokedMethodCount: 1 })
+  );
+  await press('Continue');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
 test('a rejected token is deleted and leads to Welcome with a notice', async () => {
   const { api, storage } = await renderApp();
   api.handlers.getMe = () => 'unauthenticated';
@@ -123,4 +154,19 @@ test('the upgrade form shows a future birth date and a bad email together', asyn
   expect(screen.getByText(ERRORS.invalid_birth_date.en)).toBeOnTheScreen();
   expect(screen.getByText(ERRORS.invalid_email.en)).toBeOnTheScreen();
   expect(api.listRequests('upgradeMe')).toEqual([]);
+});
+
+test('the return key sends no second upgrade while the first is pending', async () => {
+  const { api } = await openSettings(['Upgrade to full member'], {
+    user: LIGHT_USER,
+    handlers: { upgradeMe: () => new Promise(() => {}) },
+  });
+  await fillField('Name', '山田 太郎');
+  await fillField('Birth date', '19900101');
+  await fillField('Email', 'taro@example.com');
+  await press('Become a full member');
+
+  await applyChange(screen.getByLabelText('Email').props.onSubmitEditing);
+
+  expect(api.listRequests('upgradeMe')).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { USER_TIERS, type FullProfile } from '@komadome/core';
+import { USER_TIERS } from '@komadome/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import {
   SegmentedControl,
 } from '../common';
 import { ProfileFields } from './components/ProfileFields';
-import { useProfileForm } from './hooks/useProfileForm';
+import { useProfileForm, type Profile } from './hooks/useProfileForm';
 import { hasProfile, leaveAccountFlow } from './utils/accountFlow';
 
 export function ProfileSetupScreen({
@@ -29,7 +29,7 @@ export function ProfileSetupScreen({
   const form = useProfileForm(tier);
 
   const saving = useMutation({
-    mutationFn: (body: FullProfile | { nickname: string }) =>
+    mutationFn: (body: Profile) =>
       'nickname' in body
         ? apiClient.request('updateMe', { body })
         : apiClient.request('upgradeMe', { body }),
@@ -43,7 +43,9 @@ export function ProfileSetupScreen({
       }
     },
   });
-  const submitProfile = form.handleSubmit((profile) => saving.mutate(profile));
+  const submitProfile = form.handleSubmit(
+    (profile) => !saving.isPending && saving.mutate(profile)
+  );
 
   return (
     <Screen

@@ -9,6 +9,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBackGuard } from '../../../hooks/useBackGuard';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useCountdown } from '../../../hooks/useServerTime';
 import { applyDigitMask } from '../../../utils/applyDigitMask';
@@ -39,6 +40,7 @@ export function CodeStep({
     mutationFn: (verificationCode: string) =>
       onVerify({ phone, verificationCode }),
   });
+  useBackGuard(verification.isPending);
   const resending = useMutation({ mutationFn: () => onResend(phone) });
   const validSeconds = useCountdown(expiresAt);
   const resendSeconds = useCountdown(resendAt);

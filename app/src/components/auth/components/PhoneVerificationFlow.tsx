@@ -1,4 +1,5 @@
 import type { PhoneVerification } from '@komadome/core';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../../providers/ServicesContext';
 import { hasErrorCode } from '../../../services/RequestError';
@@ -25,24 +26,28 @@ export function PhoneVerificationFlow({
   onVerify,
 }: Props): ReactNode {
   const { apiClient } = useServices();
-  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const queryClient = useQueryClient();
+  const [sentCode, setSentCode] = useState<SentCode>();
   const [isEditingPhone, setIsEditingPhone] = useState(true);
 
   async function sendCode(phone: string): Promise<void> {
+    // The query cache outlives this screen, so the code can still be entered after going back.
+    const queryKey = ['sentSmsCode', phone];
     try {
-      setSentCode({
+      queryClient.setQueryData<SentCode>(queryKey, {
         phone,
         ...(await apiClient.request('sendSmsCode', { body: { phone } })),
       });
     } catch (error) {
       // The code that was just sent to the same number is still valid.
       if (
-        phone !== sentCode?.phone ||
+        !queryClient.getQueryData(queryKey) ||
         !hasErrorCode(error, 'sms_resend_too_early')
       ) {
         throw error;
       }
     }
+    setSentCode(queryClient.getQueryData<SentCode>(queryKey));
     setIsEditingPhone(false);
   }
 

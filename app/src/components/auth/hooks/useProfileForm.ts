@@ -12,7 +12,7 @@ import { useServices } from '../../../providers/ServicesContext';
 import { formatBirthDateInput } from '../utils/inputFormats';
 
 type ProfileInput = Record<keyof FullProfile | 'nickname', string>;
-type Profile = FullProfile | { nickname: string };
+export type Profile = FullProfile | { nickname: string };
 
 export type ProfileForm = UseFormReturn<ProfileInput, unknown, Profile>;
 
