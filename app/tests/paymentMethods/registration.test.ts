@@ -111,6 +111,17 @@ test('Back asks before it discards typed card details', async () => {
   expect(screen.queryByLabelText('Expiry')).toBeNull();
 });
 
+test('Back is blocked while the card is being sent', async () => {
+  const { paymentGateway } = await fillCard();
+  paymentGateway.addCard = () => new Promise(() => {});
+  await press('Add card');
+
+  await press('Back');
+
+  expect(screen.queryByText('Discard what you entered?')).toBeNull();
+  expect(getSubmitButton()).toBeBusy();
+});
+
 test('a challenge that is required again after its page closed ends the wait', async () => {
   const { setRegistration } = await fillCard(AUTHORISING);
   await press('Add card');

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../providers/ServicesContext';
 import type { CardDetails } from '../../services/PaymentGateway';
 import { spacing } from '../../theme';
@@ -30,10 +30,13 @@ import {
 
 /** Larger digits would not fit their fields. */
 const MAX_FIELD_TEXT_SCALE = 1.2;
+/** The window width at which 16 unscaled digits fill the number field. */
+const NUMBER_FIT_WINDOW_WIDTH = 320;
 
 export function AddCardScreen({ route }: ScreenProps<'AddCard'>): ReactNode {
   const { t } = useTranslation();
   const { paymentGateway, serverClock } = useServices();
+  const { width } = useWindowDimensions();
   const registration = useMethodRegistration((card: CardDetails) =>
     paymentGateway.addCard(card)
   );
@@ -72,7 +75,7 @@ export function AddCardScreen({ route }: ScreenProps<'AddCard'>): ReactNode {
         label={t('paymentMethods.card.number')}
         inputMode="numeric"
         autoComplete="cc-number"
-        maxFontSizeMultiplier={MAX_FIELD_TEXT_SCALE}
+        maxFontSizeMultiplier={Math.max(1, width / NUMBER_FIT_WINDOW_WIDTH)}
         formatInput={formatCardNumberInput}
       />
       <MaxTextScaleContext value={MAX_FIELD_TEXT_SCALE}>
@@ -115,7 +118,7 @@ export function AddCardScreen({ route }: ScreenProps<'AddCard'>): ReactNode {
         {t('paymentMethods.card.requirements')}
       </AppText>
       <DiscardGuard
-        hasUnsavedInput={formState.isDirty && !registration.hasSucceeded}
+        hasUnsavedInput={formState.isDirty && !registration.isBusy}
       />
       {registration.actionUrl && (
         <ActionPage

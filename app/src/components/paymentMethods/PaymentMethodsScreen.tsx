@@ -24,7 +24,10 @@ export function PaymentMethodsScreen({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const query = usePaymentMethods();
-  const [openedMethod, setOpenedMethod] = useState<PaymentMethod | null>(null);
+  const [openedMethodId, setOpenedMethodId] = useState<string | null>(null);
+  const openedMethod = query.data?.items.find(
+    ({ id }) => id === openedMethodId
+  );
 
   function renderSection(title: string, methods: PaymentMethod[]): ReactNode {
     return (
@@ -43,7 +46,7 @@ export function PaymentMethodsScreen({
                     </MaxTextScaleContext>
                   )
                 }
-                onPress={() => setOpenedMethod(method)}
+                onPress={() => setOpenedMethodId(method.id)}
               />
             ))}
           </ListGroup>
@@ -96,7 +99,7 @@ export function PaymentMethodsScreen({
       {openedMethod && (
         <MethodActionsDialog
           method={openedMethod}
-          onClose={() => setOpenedMethod(null)}
+          onClose={() => setOpenedMethodId(null)}
         />
       )}
     </Screen>

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { POLL_INTERVAL_MS, useApiQuery } from '../../../hooks/useApiQuery';
+import { useBackGuard } from '../../../hooks/useBackGuard';
 
 export interface RegistrationFlow<Input> {
   startRegistration(input: Input): void;
   /** The input of the latest attempt. */
   input: Input | undefined;
   isBusy: boolean;
-  hasSucceeded: boolean;
   /** A thrown error or an error code. */
   error: unknown;
   /** The 3-D Secure or wallet page to show. */
@@ -37,6 +37,8 @@ export function useMethodRegistration<Input>(
     mutationFn: register,
     onSuccess: () => setPageState('open'),
   });
+  // A request that has been sent cannot be withdrawn, so its outcome must be shown.
+  useBackGuard(start.isPending);
   const poll = useApiQuery(
     'getMethodRegistration',
     { params: { id: start.data?.id ?? '' } },
@@ -68,7 +70,6 @@ export function useMethodRegistration<Input>(
     startRegistration: start.mutate,
     input: start.variables,
     isBusy: start.isPending || hasSucceeded || (isWaiting && !interruption),
-    hasSucceeded,
     error: start.error ?? registration?.failureCode ?? interruption,
     actionUrl:
       pageState === 'open' ? (registration?.nextAction?.url ?? null) : null,
