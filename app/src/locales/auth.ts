@@ -23,7 +23,7 @@ export const auth = defineMessages({
     },
     code: {
       heading: 'Enter the code',
-      sentTo: 'We sent it to {{phone}}.',
+      sentTo: 'We sent it to\n{{phone}}.',
       label: '6-digit code',
       validFor: 'Valid for {{time}}',
       verify: 'Verify',
@@ -47,7 +47,7 @@ export const auth = defineMessages({
       fullExplanation:
         'Membership is free, and adds points, shop pay, tickets and reservations.',
       lightExplanation:
-        'Pay for parking within 300 m of a lot. You can upgrade at any time.',
+        'Pay for parking within 300\u00a0m of a lot. You can upgrade at any time.',
       name: 'Name',
       nameHint: 'Shown on your member card.',
       birthDate: 'Birth date',
@@ -90,14 +90,14 @@ export const auth = defineMessages({
     phone: {
       title: '電話番号の確認',
       heading: '携帯電話番号を入力',
-      explanation: 'SMSで6桁の認証コードをお送りします。',
+      explanation: 'SMSで認証コードを送信します。',
       label: '携帯電話番号',
       hint: 'SMSを受信できる国内の携帯電話番号',
       send: '認証コードを送信',
     },
     code: {
       heading: '認証コードを入力',
-      sentTo: '{{phone}} に送信しました。',
+      sentTo: '次の番号に送信しました。\n{{phone}}',
       label: '認証コード（6桁）',
       validFor: '有効期限まで {{time}}',
       verify: '認証する',

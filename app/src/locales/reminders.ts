@@ -39,7 +39,7 @@ export const reminders = defineMessages({
   ja: {
     title: '通知',
     channel: '駐車・予約のお知らせ',
-    blocked: '端末の設定でオフになっています',
+    blocked: '端末の設定でオフです',
     blockedMessage: '通知を許可するまで、以下のお知らせは届きません。',
     undetermined: 'お知らせを受け取るには、通知を許可してください。',
     allow: '通知を許可',
@@ -51,20 +51,20 @@ export const reminders = defineMessages({
       '通知予定はアプリを開いている間に更新されるため、出庫後に通知が届くことがあります。',
     exitDeadline: {
       label: '出庫期限',
-      description: '精算後、出庫期限の{{minutes}}分前',
+      description: '期限の{{minutes}}分前',
       offer: '出庫期限の前にお知らせ',
       title: '{{time}}までに出庫してください',
       body: '{{location}}：期限を過ぎて駐車を続けると、追加料金がかかります。',
     },
     feeIncrease: {
       label: '料金の加算',
-      description: '駐車料金が上がる{{minutes}}分前',
+      description: '料金が上がる{{minutes}}分前',
       title: '{{time}}に{{amount}}になります',
       body: '{{location}}：駐車中の場合、それまでに精算すると加算されません。',
     },
     freeCancellation: {
-      label: '無料キャンセル期限',
-      description: '予約ごとに、期限の{{minutes}}分前',
+      label: '無料キャンセル',
+      description: '受付終了の{{minutes}}分前',
       offer: '無料キャンセル期限の前にお知らせ',
       title: '無料キャンセルは{{time}}までです',
       body: '{{location}}（{{period}}）：期限内のキャンセルは全額返金されます。',

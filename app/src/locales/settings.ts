@@ -38,7 +38,7 @@ export const settings = defineMessages({
       location: {
         title: 'Location',
         purpose:
-          'Centres the map and lists the lots near you. Light users need it to pay, within 300 m of the lot. It is used only while the app is open.',
+          'Centres the map and lists the lots near you. Light users need it to pay, within 300\u00a0m of the lot. It is used only while the app is open.',
         approximate:
           'Your position may be off by a kilometre or more. Turn on precise location to find the lot you are in.',
         denied: "Nearby lots can't be listed. You can still search the map.",
@@ -85,7 +85,7 @@ export const settings = defineMessages({
       reservations: 'Reservations that will be cancelled',
       refunded: '{{period}}\n{{amount}} will be refunded',
       notRefunded:
-        '{{period}}\nStarts within 1 h, so {{amount}} is not refunded',
+        '{{period}}\nStarts within 1\u00a0h, so {{amount}} is not refunded',
       kept: 'What we keep',
       records: 'Payment records and receipts',
       recordsDetail:
@@ -172,7 +172,7 @@ export const settings = defineMessages({
     deletion: {
       title: '退会（アカウント削除）',
       action: '退会手続きへ進む',
-      warning: '退会すると、元に戻すことはできません。',
+      warning: '退会は取り消せません。',
       pendingPayment: '処理中のお支払い',
       lost: '失われるもの',
       points: '保有ポイント {{points}}',
@@ -186,7 +186,7 @@ export const settings = defineMessages({
       kept: '保存されるもの',
       records: 'お支払いの記録と領収書',
       recordsDetail:
-        '税法に基づき保存します。退会後は表示できないため、必要な領収書は先に出力してください。',
+        '税法に基づき保存します。退会後は表示できないため、必要な領収書は先に発行してください。',
       confirmTitle: '本当に退会しますか？',
       confirmMessage:
         'すべての端末からログアウトされます。同じ電話番号で再登録しても、データは引き継がれません。',
