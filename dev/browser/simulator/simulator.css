@@ -146,10 +146,6 @@ button {
 button:hover {
   filter: brightness(1.15);
 }
-button:disabled {
-  opacity: 0.5;
-  cursor: default;
-}
 button.primary {
   background: var(--accent);
   color: var(--on-accent);
@@ -199,7 +195,8 @@ code {
   .phone {
     display: block;
     width: 100%;
-    height: 100dvh;
+    /* The heading below stays in view, because the phone captures scrolling. */
+    height: calc(100dvh - 64px);
     border: 0;
     border-radius: 0;
     outline: 0;

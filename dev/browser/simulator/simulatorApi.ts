@@ -1,4 +1,10 @@
-import type { ApiKeyRequest } from '@komadome/core';
+import {
+  DAY_MS,
+  toTokyoDate,
+  type ApiKeyRequest,
+  type RouteResponse,
+  type TicketRequest,
+} from '@komadome/core';
 import {
   createApiCaller,
   requestJson,
@@ -6,6 +12,8 @@ import {
 } from '../../createApiCaller';
 import { DEV_ADMIN_API_KEY } from '../../testData';
 import { API_URL } from '../apiUrl';
+
+export const TICKET_VALIDITY_DAYS = 30;
 
 const callAsAdmin = createApiCaller(API_URL, DEV_ADMIN_API_KEY);
 
@@ -36,4 +44,17 @@ export function callDevRoute<Result>(
 
 export async function getServerTimeMs(): Promise<number> {
   return Date.parse((await callAsAdmin('getConfig')).serverTime);
+}
+
+export type TicketValue = Omit<TicketRequest, 'validUntil'>;
+
+export async function issueFacilityTicket(
+  lotId: string,
+  value: TicketValue
+): Promise<RouteResponse<'issueTicket'>> {
+  const validUntil = toTokyoDate(
+    (await getServerTimeMs()) + TICKET_VALIDITY_DAYS * DAY_MS
+  );
+  const callAsFacility = createTerminalCaller({ role: 'facility', lotId });
+  return callAsFacility('issueTicket', { body: { ...value, validUntil } });
 }

@@ -1,22 +1,16 @@
-import {
-  DAY_MS,
-  formatQrPayload,
-  formatYen,
-  toTokyoDate,
-  type TicketOffer,
-} from '@komadome/core';
+import { formatQrPayload, formatYen, type TicketOffer } from '@komadome/core';
 import { useState, type ReactNode } from 'react';
 import {
+  CatalogField,
   InputField,
   SelectField,
   SimulatorPanel,
-  usePanelActions,
 } from '../controls';
-import { createTerminalCaller, getServerTimeMs } from '../simulatorApi';
+import { issueFacilityTicket } from '../simulatorApi';
 import { useSimulator } from '../SimulatorContext';
+import { usePanelActions } from '../usePanelActions';
 
 const PRESET_AMOUNT_YEN = 1250;
-const TICKET_VALIDITY_MS = 30 * DAY_MS;
 const FOREIGN_PAYLOAD = 'https://example.com/pay-for-parking';
 
 type Channel = 'cameraCodes' | 'incomingLinks';
@@ -39,10 +33,10 @@ function StallCodes({ renderCodeButton }: CodeSourceProps): ReactNode {
   const [stallNo, setStallNo] = useState('12');
   return (
     <>
-      <SelectField
+      <CatalogField
         label="Printed at"
         value={lotId}
-        options={lots.map((lot) => [lot.nameEn ?? lot.name, lot.id])}
+        entries={lots}
         onChange={setLotId}
       />
       <div className="row">
@@ -62,10 +56,10 @@ function ShopCodes({ renderCodeButton }: CodeSourceProps): ReactNode {
     formatQrPayload({ kind: 'shop', shopId, amountYen });
   return (
     <>
-      <SelectField
+      <CatalogField
         label="Register of"
         value={shopId}
-        options={shops.map((shop) => [shop.nameEn ?? shop.name, shop.id])}
+        entries={shops}
         onChange={setShopId}
       />
       <div className="row">
@@ -76,17 +70,6 @@ function ShopCodes({ renderCodeButton }: CodeSourceProps): ReactNode {
       </div>
     </>
   );
-}
-
-async function issueTicket({ lotId, offer }: FacilityOffer): Promise<string> {
-  const validUntil = toTokyoDate(
-    (await getServerTimeMs()) + TICKET_VALIDITY_MS
-  );
-  const callAsFacility = createTerminalCaller({ role: 'facility', lotId });
-  const { qrPayload } = await callAsFacility('issueTicket', {
-    body: { ...offer, validUntil },
-  });
-  return qrPayload;
 }
 
 function describeOffer({
@@ -116,7 +99,12 @@ function TicketCodes({ renderCodeButton }: CodeSourceProps): ReactNode {
           onChange={setSelection}
         />
         <div className="row">
-          {renderCodeButton('New ticket', () => issueTicket(selection))}
+          {renderCodeButton(
+            'New ticket',
+            async () =>
+              (await issueFacilityTicket(selection.lotId, selection.offer))
+                .qrPayload
+          )}
         </div>
       </>
     )

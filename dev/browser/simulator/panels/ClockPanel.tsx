@@ -1,8 +1,9 @@
 import { toTokyoDate, toTokyoTime } from '@komadome/core';
 import type { ReactNode } from 'react';
-import { SimulatorPanel, usePanelActions } from '../controls';
+import { SimulatorPanel } from '../controls';
 import { callDevRoute } from '../simulatorApi';
 import { useSimulator } from '../SimulatorContext';
+import { usePanelActions } from '../usePanelActions';
 
 const STEP_SECONDS = {
   '+61 s': 61,

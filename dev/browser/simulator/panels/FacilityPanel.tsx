@@ -1,25 +1,21 @@
-import {
-  DAY_MS,
-  formatCodeGroups,
-  formatQrPayload,
-  toTokyoDate,
-  type TicketRequest,
-} from '@komadome/core';
+import { formatCodeGroups, formatQrPayload } from '@komadome/core';
 import { useState, type ReactNode } from 'react';
-import type { ApiCaller } from '../../../createApiCaller';
 import {
+  CatalogField,
   InputField,
   SelectField,
   SimulatorPanel,
-  usePanelActions,
 } from '../controls';
 import { readDisplayedCode } from '../readDisplayedCode';
-import { createTerminalCaller, getServerTimeMs } from '../simulatorApi';
+import {
+  createTerminalCaller,
+  issueFacilityTicket,
+  TICKET_VALIDITY_DAYS,
+  type TicketValue,
+} from '../simulatorApi';
 import { useSimulator } from '../SimulatorContext';
+import { usePanelActions } from '../usePanelActions';
 
-type TicketValue = Omit<TicketRequest, 'validUntil'>;
-
-const TICKET_VALIDITY_MS = 30 * DAY_MS;
 const YEN_TICKET = { valueYen: 300, valueMinutes: null, appUsable: true };
 const TICKET_OPTIONS: [string, TicketValue][] = [
   ['¥300 off', YEN_TICKET],
@@ -28,7 +24,7 @@ const TICKET_OPTIONS: [string, TicketValue][] = [
 ];
 
 interface TerminalProps {
-  callAsFacility: ApiCaller;
+  lotId: string;
 }
 
 /** Returns null for a blank field. */
@@ -40,10 +36,11 @@ function parseAmountYen(text: string): number | null {
   return digits ? Number(digits) : null;
 }
 
-function CardReader({ callAsFacility }: TerminalProps): ReactNode {
+function CardReader({ lotId }: TerminalProps): ReactNode {
   const { phoneWindow } = useSimulator();
   const { renderButton, display } = usePanelActions();
   const [amountText, setAmountText] = useState('2400');
+  const callAsFacility = createTerminalCaller({ role: 'facility', lotId });
 
   async function scanCard(format: 'QRCode' | 'Code128'): Promise<string> {
     const { pointsEarned, benefits } = await callAsFacility('scanMemberCard', {
@@ -73,21 +70,16 @@ function CardReader({ callAsFacility }: TerminalProps): ReactNode {
   );
 }
 
-function TicketPrinter({ callAsFacility }: TerminalProps): ReactNode {
+function TicketPrinter({ lotId }: TerminalProps): ReactNode {
   const { device } = useSimulator();
   const { renderButton, display } = usePanelActions();
   const [ticketValue, setTicketValue] = useState<TicketValue>(YEN_TICKET);
   const [ticketCode, setTicketCode] = useState<string | null>(null);
 
   async function issueTicket(): Promise<string> {
-    const validUntil = toTokyoDate(
-      (await getServerTimeMs()) + TICKET_VALIDITY_MS
-    );
-    const ticket = await callAsFacility('issueTicket', {
-      body: { ...ticketValue, validUntil },
-    });
+    const ticket = await issueFacilityTicket(lotId, ticketValue);
     setTicketCode(ticket.ticketCode);
-    return `The ticket is valid through ${validUntil}.`;
+    return `The ticket is valid for ${TICKET_VALIDITY_DAYS} days.`;
   }
 
   async function showToCamera(code: string): Promise<string> {
@@ -128,20 +120,19 @@ export function FacilityPanel(): ReactNode {
     ({ type }) => type === 'partner'
   );
   const [lotId, setLotId] = useState('yaesu-books');
-  const callAsFacility = createTerminalCaller({ role: 'facility', lotId });
   return (
     <SimulatorPanel
       title="Facility terminal"
       hint="Open the Card tab on the phone, then scan it here."
     >
-      <SelectField
+      <CatalogField
         label="Facility"
         value={lotId}
-        options={facilities.map(({ id, name, nameEn }) => [nameEn ?? name, id])}
+        entries={facilities}
         onChange={setLotId}
       />
-      <CardReader callAsFacility={callAsFacility} />
-      <TicketPrinter callAsFacility={callAsFacility} />
+      <CardReader lotId={lotId} />
+      <TicketPrinter lotId={lotId} />
     </SimulatorPanel>
   );
 }

@@ -2,9 +2,10 @@ import { formatMobileNumber } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { TEST_LOGINS } from '../../../testData';
 import { LAUNCH_ACCOUNT_KEY } from '../../phone/PhoneControls';
-import { SimulatorPanel, usePanelActions } from '../controls';
+import { SimulatorPanel } from '../controls';
 import { callDevRoute } from '../simulatorApi';
 import { useSimulator } from '../SimulatorContext';
+import { usePanelActions } from '../usePanelActions';
 
 export function LoginPanel(): ReactNode {
   const { phoneWindow } = useSimulator();

@@ -6,15 +6,11 @@ import {
 } from '@komadome/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import {
-  InputField,
-  SelectField,
-  SimulatorPanel,
-  usePanelActions,
-} from '../controls';
+import { CatalogField, InputField, SimulatorPanel } from '../controls';
 import { readDisplayedCode } from '../readDisplayedCode';
 import { createTerminalCaller, getServerTimeMs } from '../simulatorApi';
 import { useSimulator } from '../SimulatorContext';
+import { usePanelActions } from '../usePanelActions';
 
 async function buildEvent(
   minutesAgo: number
@@ -161,10 +157,10 @@ export function MachinePanel(): ReactNode {
       title="Payment machine"
       hint="Open Show QR on the phone, then scan it here."
     >
-      <SelectField
+      <CatalogField
         label="Lot"
         value={lotId}
-        options={lots.map((lot) => [lot.nameEn ?? lot.name, lot.id])}
+        entries={lots}
         onChange={setLotId}
       />
       <Machine key={lotId} lotId={lotId} />

@@ -5,9 +5,10 @@ import { FAKE_KEYCHAIN_KEY } from '../../../appFakes/createFakeDeviceServices';
 import { createApiCaller } from '../../../createApiCaller';
 import type { ScriptedChargeOutcome } from '../../../testData';
 import { API_URL } from '../../apiUrl';
-import { SimulatorPanel, usePanelActions } from '../controls';
+import { SimulatorPanel } from '../controls';
 import { callDevRoute } from '../simulatorApi';
 import { useSimulator } from '../SimulatorContext';
+import { usePanelActions } from '../usePanelActions';
 
 const OUTCOME_LABELS: Partial<Record<ScriptedChargeOutcome, string>> = {
   declined: 'Decline',

@@ -6,14 +6,10 @@ import {
 } from '@komadome/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import {
-  InputField,
-  SelectField,
-  SimulatorPanel,
-  usePanelActions,
-} from '../controls';
+import { CatalogField, InputField, SimulatorPanel } from '../controls';
 import { createTerminalCaller } from '../simulatorApi';
 import { useSimulator } from '../SimulatorContext';
+import { usePanelActions } from '../usePanelActions';
 
 const LISTED_PAYMENT_COUNT = 5;
 
@@ -98,10 +94,10 @@ export function ShopPanel(): ReactNode {
       title="Shop terminal"
       hint="Pay with a shop code from Codes to scan, then confirm or refund it here."
     >
-      <SelectField
+      <CatalogField
         label="Shop"
         value={shopId}
-        options={shops.map((shop) => [shop.nameEn ?? shop.name, shop.id])}
+        entries={shops}
         onChange={setShopId}
       />
       <ShopTerminal key={shopId} shopId={shopId} />
