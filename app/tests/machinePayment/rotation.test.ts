@@ -181,3 +181,16 @@ test('a series that another device ended shows no code until the user asks for a
   await press('Show a new code');
   expect(getDisplayedPayload()).toBe('series2:1');
 });
+
+test('a series that the server deleted in the background is replaced on resume', async () => {
+  const { api, seriesServer } = await openQrScreen();
+  await setForeground(false);
+  api.handlers.getTokenSeries = ({ params }) =>
+    params.id === 'series1'
+      ? 'not_found'
+      : seriesServer.describeSeries(params.id);
+
+  await setForeground(true);
+
+  expect(getDisplayedPayload()).toBe('series2:1');
+});

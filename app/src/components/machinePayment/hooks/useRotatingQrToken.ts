@@ -12,7 +12,6 @@ import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useLiveEvent } from '../../../hooks/useLiveEvent';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useServices } from '../../../providers/ServicesContext';
-import { hasErrorCode } from '../../../services/RequestError';
 import { usePaymentTracker } from '../../checkout';
 import {
   TokenSeriesClient,
@@ -92,8 +91,7 @@ export function useRotatingQrToken(
   useLiveEvent('payment:update', pollNow);
   useLiveEvent('connect', pollNow);
 
-  const isEnded =
-    data !== undefined && (data.isEnded || hasErrorCode(error, 'not_found'));
+  const isEnded = data?.isEnded ?? false;
   const token = useValidToken(data && isActive && !isEnded ? data.tokens : []);
   return {
     token,

@@ -2,6 +2,7 @@ import {
   toEpochMs,
   type Position,
   type QrToken,
+  type RouteResponse,
   type ScanRejection,
 } from '@komadome/core';
 import uuid from 'react-native-uuid';
@@ -45,16 +46,12 @@ export class TokenSeriesClient {
     signal: AbortSignal
   ): Promise<SeriesSnapshot> {
     const { seriesId } = this;
-    if (!seriesId) {
+    const series = seriesId && (await this.fetchSeries(seriesId, signal));
+    if (!seriesId || !series) {
       await this.startSeries(position);
       return { tokens: this.tokens, lastRejection: null, isEnded: false };
     }
-    const { payment, lastRejection, endedAt } =
-      await this.services.apiClient.request(
-        'getTokenSeries',
-        { params: { id: seriesId } },
-        signal
-      );
+    const { payment, lastRejection, endedAt } = series;
     if (payment) {
       this.tracker.presentPayment(seriesId, payment, this.selection.ticketIds);
     } else if (!endedAt) {
@@ -72,6 +69,26 @@ export class TokenSeriesClient {
     this.isClosed = true;
     if (this.seriesId) {
       this.tracker.releaseReference(this.seriesId);
+    }
+  }
+
+  /** Returns null when the server has deleted the series, as it does with an unpaid one that was left in the background. */
+  private async fetchSeries(
+    id: string,
+    signal: AbortSignal
+  ): Promise<RouteResponse<'getTokenSeries'> | null> {
+    try {
+      return await this.services.apiClient.request(
+        'getTokenSeries',
+        { params: { id } },
+        signal
+      );
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found')) {
+        throw error;
+      }
+      this.tracker.deleteReference(id);
+      return null;
     }
   }
 
