@@ -23,6 +23,8 @@ export const checkout = defineMessages({
       submit: 'Pay {{amount}}',
       submitFree: 'Confirm',
       submitUnknown: 'Pay',
+      unconfirmed:
+        "We couldn't confirm this payment. Trying again won't charge you twice.",
     },
     tickets: {
       heading: 'Tickets · {{selected}} of {{limit}}',
@@ -134,6 +136,8 @@ export const checkout = defineMessages({
       submit: '{{amount}}を支払う',
       submitFree: '確定する',
       submitUnknown: '支払う',
+      unconfirmed:
+        'お支払いの結果を確認できませんでした。やり直しても二重には請求されません。',
     },
     tickets: {
       heading: '駐車サービス券 · {{selected}}/{{limit}}枚',

@@ -19,6 +19,13 @@ const SHOP = {
   address: '東京都中央区京橋2丁目',
   addressEn: 'Kyobashi 2, Chuo-ku, Tokyo',
 };
+const WALLET = buildMethod({
+  id: 'method-paypay',
+  kind: 'paypay',
+  brand: null,
+  last4: null,
+  isDefault: false,
+});
 const DECLINED_PAYMENT = buildPayment({
   context: 'shop',
   channel: 'app',
@@ -194,17 +201,10 @@ test('Retry keeps a preset amount fixed', async () => {
 });
 
 test('Retry keeps the method of the failed payment instead of the default', async () => {
-  const wallet = buildMethod({
-    id: 'method-paypay',
-    kind: 'paypay',
-    brand: null,
-    last4: null,
-    isDefault: false,
-  });
-  const payment = { ...DECLINED_PAYMENT, methodId: wallet.id };
+  const payment = { ...DECLINED_PAYMENT, methodId: WALLET.id };
   const { paymentGateway } = await openShop({
     handlers: {
-      listPaymentMethods: () => buildList([buildMethod(), wallet]),
+      listPaymentMethods: () => buildList([buildMethod(), WALLET]),
       getPayment: () => payment,
     },
   });
@@ -218,7 +218,36 @@ test('Retry keeps the method of the failed payment instead of the default', asyn
   await pressGuardedButton('Pay ¥1,100');
 
   expect(paymentGateway.calls.map(([, order]) => order.methodId)).toEqual([
-    wallet.id,
-    wallet.id,
+    WALLET.id,
+    WALLET.id,
   ]);
+});
+
+test('a refusal of a revoked wallet names it, because another method is selected afterwards', async () => {
+  let wallet = { ...WALLET, isDefault: true };
+  const { paymentGateway } = await openShop({
+    path: '/1100',
+    handlers: {
+      listPaymentMethods: () =>
+        buildList([wallet, buildMethod({ isDefault: false })]),
+    },
+  });
+  wallet = { ...wallet, status: 'revoked' };
+  paymentGateway.paymentResults.push('method_revoked');
+
+  await pressGuardedButton('Pay ¥1,100');
+
+  expect(screen.getByRole('button', { name: /Visa/ })).toBeOnTheScreen();
+  expect(screen.getByText('PayPay')).toBeOnTheScreen();
+  expect(screen.getByText(ERRORS.method_revoked.en)).toBeOnTheScreen();
+});
+
+test('a lost response is explained as unconfirmed, not as a missing connection', async () => {
+  const { paymentGateway } = await openShop({ path: '/1100' });
+  paymentGateway.paymentResults.push(new ConnectionError('unreachable'));
+
+  await pressGuardedButton('Pay ¥1,100');
+
+  expect(screen.getByText(/won't charge you twice/)).toBeOnTheScreen();
+  expect(screen.queryByText('Connection needed.')).toBeNull();
 });

@@ -17,6 +17,7 @@ export {
 } from './components/PaymentTrackerProvider';
 export { ExitDeadlineBanner } from './components/result/ExitDeadlineBanner';
 export { SuccessConfetti } from './components/result/SuccessConfetti';
+export { SubmissionBanner } from './components/SubmissionBanner';
 export { TicketChecklist } from './components/TicketChecklist';
 export { TicketPicker } from './components/TicketPicker';
 export {
@@ -24,7 +25,10 @@ export {
   usePaymentMethods,
   type MethodSelection,
 } from './hooks/useMethodSelection';
-export { usePaymentSubmission } from './hooks/usePaymentSubmission';
+export {
+  usePaymentSubmission,
+  type PaymentSubmission,
+} from './hooks/usePaymentSubmission';
 export {
   useTicketSelection,
   type TicketSelection,

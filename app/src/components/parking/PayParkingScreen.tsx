@@ -40,7 +40,7 @@ export function PayParkingScreen({
     checkout.sessionErrorCode ??
     STALL_REFUSAL_CODES.find((code) => hasErrorCode(error, code));
 
-  if (refusalCode && !checkout.isSubmitting) {
+  if (refusalCode && !checkout.submission.isPending) {
     return (
       <StallRefusal
         errorCode={refusalCode}

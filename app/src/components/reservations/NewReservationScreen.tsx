@@ -39,7 +39,10 @@ export function NewReservationScreen({
     selection,
     params.methodId
   );
-  useBackGuard(hasPreviousStep && !checkout.isSubmitting, openPreviousStep);
+  useBackGuard(
+    hasPreviousStep && !checkout.submission.isPending,
+    openPreviousStep
+  );
 
   if (step === 'lot') {
     return (

@@ -10,15 +10,13 @@ import { hasErrorCode, isRefusal } from '../../../services/RequestError';
 import { usePaymentTracker } from '../components/PaymentTrackerProvider';
 import { PAYMENT_DEPENDENT_ROUTES } from '../utils/paymentRoutes';
 
+export type PaymentSubmission = UseMutationResult<void, Error, PaymentOrder>;
+
 /**
  * Sends a payment and replaces the calling screen with Result. After any error it is safe to send again,
  * because every attempt uses the same idempotency key until the outcome is known.
  */
-export function usePaymentSubmission(): UseMutationResult<
-  void,
-  Error,
-  PaymentOrder
-> {
+export function usePaymentSubmission(): PaymentSubmission {
   const { paymentGateway } = useServices();
   const tracker = usePaymentTracker();
   const invalidateRoutes = useInvalidateRoutes();

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useCountdown } from '../../../hooks/useServerTime';
-import { PayButton } from '../../checkout';
-import { AppText, Banner, Button, ErrorBanner } from '../../common';
+import { hasErrorCode } from '../../../services/RequestError';
+import { PayButton, SubmissionBanner } from '../../checkout';
+import { AppText, Banner, Button } from '../../common';
 import type { ParkingCheckout } from '../hooks/useParkingCheckout';
 
 interface Props {
@@ -26,9 +27,9 @@ function PriceHoldCountdown({ quote }: Pick<Props, 'quote'>): ReactNode {
 export function PayFooter({ quote, checkout }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { range, forfeitedYen, previousQuote, methods } = checkout;
+  const { range, forfeitedYen, previousQuote, methods, submission } = checkout;
 
-  if (checkout.isExpired && !checkout.isSubmitting) {
+  if (checkout.isExpired && !submission.isPending) {
     return (
       <>
         <Banner
@@ -48,7 +49,10 @@ export function PayFooter({ quote, checkout }: Props): ReactNode {
   }
   return (
     <>
-      <ErrorBanner error={checkout.submissionError} />
+      {/* quote_expired corrects the server clock, so useQuote renews the quote and the banners below explain that instead. */}
+      {!hasErrorCode(submission.error, 'quote_expired') && (
+        <SubmissionBanner submission={submission} selection={methods} />
+      )}
       {previousQuote && previousQuote.feeYen !== quote.feeYen && (
         <Banner
           tone="warning"
@@ -77,7 +81,7 @@ export function PayFooter({ quote, checkout }: Props): ReactNode {
             ? formatter.formatError('payment_in_progress')
             : range.disabledReason
         }
-        isLoading={checkout.isSubmitting}
+        isLoading={submission.isPending}
         onPress={() => checkout.submitPayment(quote)}
       />
     </>

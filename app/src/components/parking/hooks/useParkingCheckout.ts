@@ -9,13 +9,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useDevicePosition } from '../../../hooks/useDevicePosition';
 import { useAuth } from '../../../providers/AuthProvider';
-import { hasErrorCode } from '../../../services/RequestError';
 import type { RootStackParamList } from '../../../types/navigation';
 import {
   useMethodSelection,
   usePaymentSubmission,
   useTicketSelection,
   type MethodSelection,
+  type PaymentSubmission,
   type TicketSelection,
 } from '../../checkout';
 import {
@@ -35,8 +35,7 @@ export interface ParkingCheckout extends QuoteState, TicketDiscount {
   tickets: TicketSelection;
   methods: MethodSelection;
   netYen: number;
-  isSubmitting: boolean;
-  submissionError: Error | null;
+  submission: PaymentSubmission;
   submitPayment(quote: Quote): void;
 }
 
@@ -50,11 +49,10 @@ export function useParkingCheckout(
   const isInRange =
     !isLightUser || (lotQuery.data !== undefined && !range.disabledReason);
   const submission = usePaymentSubmission();
-  const isSubmitting = submission.isPending;
   const quoteState = useQuote(
     params,
     range.position,
-    isInRange && !isSubmitting
+    isInRange && !submission.isPending
   );
   const trackedSession = useTrackedSessions(!isInRange).data?.items.find(
     ({ lotId, stallNo }) => lotId === params.lotId && stallNo === params.stallNo
@@ -75,11 +73,7 @@ export function useParkingCheckout(
     tickets,
     methods,
     netYen,
-    isSubmitting,
-    // The refusal corrects the server clock, so useQuote renews the quote and the screen explains that instead.
-    submissionError: hasErrorCode(submission.error, 'quote_expired')
-      ? null
-      : submission.error,
+    submission,
     submitPayment: ({ sessionId, quoteVersion }) =>
       submission.mutate({
         context: 'parking',

@@ -6,6 +6,7 @@ import {
   useMethodSelection,
   usePaymentSubmission,
   type MethodSelection,
+  type PaymentSubmission,
 } from '../../checkout';
 import type { WindowSelection } from './useWindowSelection';
 
@@ -14,8 +15,7 @@ export interface ReservationCheckout {
   methodSelection: MethodSelection;
   /** Why the user has to choose another time. */
   windowError: unknown;
-  submissionError: unknown;
-  isSubmitting: boolean;
+  submission: PaymentSubmission;
   submitBooking(expectedPriceYen: number): void;
   clearError(): void;
 }
@@ -48,7 +48,8 @@ export function useReservationCheckout(
     feeQuery.data?.feeYen ?? null,
     initialMethodId
   );
-  const { mutate, reset, error, isIdle, isPending } = usePaymentSubmission();
+  const submission = usePaymentSubmission();
+  const { mutate, reset, error, isIdle } = submission;
   // Once a request was sent, the user's own booking may be what holds the slot, so only the server can refuse it.
   const localErrorCode = isIdle ? errorCode : null;
 
@@ -58,8 +59,7 @@ export function useReservationCheckout(
     windowError: hasErrorCode(error, 'slot_unavailable', 'reservation_in_past')
       ? error
       : localErrorCode,
-    submissionError: error,
-    isSubmitting: isPending,
+    submission,
     submitBooking: (expectedPriceYen) =>
       mutate(
         {

@@ -6,6 +6,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import {
   MethodSection,
   PayButton,
+  SubmissionBanner,
   useMethodSelection,
   usePaymentSubmission,
 } from '../../checkout';
@@ -14,7 +15,6 @@ import {
   AppText,
   Banner,
   DiscardGuard,
-  ErrorBanner,
   Panel,
   Screen,
   TextField,
@@ -66,7 +66,10 @@ export function ShopCheckout({
       title={t('shopPayment.title')}
       footer={
         <>
-          <ErrorBanner error={submission.error} />
+          <SubmissionBanner
+            submission={submission}
+            selection={methodSelection}
+          />
           <PayButton
             selection={methodSelection}
             disabledReason={amountYen ? null : t('shopPayment.amountNeeded')}

@@ -1,7 +1,7 @@
 import type { Lot, TimeInterval } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MethodSection, PayButton } from '../../../checkout';
+import { MethodSection, PayButton, SubmissionBanner } from '../../../checkout';
 import {
   Banner,
   Button,
@@ -37,11 +37,14 @@ function ReviewFooter({ window, checkout, onChangeTime }: Props): ReactNode {
   }
   return priceYen === undefined ? null : (
     <>
-      <ErrorBanner error={checkout.submissionError} />
+      <SubmissionBanner
+        submission={checkout.submission}
+        selection={checkout.methodSelection}
+      />
       {priceYen > 0 && <CancellationTerms startMs={window.startMs} />}
       <PayButton
         selection={checkout.methodSelection}
-        isLoading={checkout.isSubmitting}
+        isLoading={checkout.submission.isPending}
         onPress={() => checkout.submitBooking(priceYen)}
       />
     </>
