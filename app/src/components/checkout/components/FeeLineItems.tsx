@@ -7,6 +7,8 @@ import { colors, spacing } from '../../../theme';
 import { AppText, Button } from '../../common';
 
 const COLLAPSED_ITEM_COUNT = 6;
+/** Above this scale, a unit price wraps between its digits at 320 pt. */
+const MAX_TEXT_SCALE = 1.5;
 
 /** The breakdown of a fee, indented under its total. */
 export function FeeLineItems({ items }: { items: FeeLineItem[] }): ReactNode {
@@ -38,11 +40,16 @@ export function FeeLineItems({ items }: { items: FeeLineItem[] }): ReactNode {
           <AppText
             variant="caption"
             color="textSecondary"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             style={styles.description}
           >
             {describeItem(item)}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {formatYen(item.amountYen)}
           </AppText>
         </View>
