@@ -126,3 +126,14 @@ test('the second tap of a double tap that opened the screen does not pay', async
 
   expect(paymentGateway.calls).toEqual([]);
 });
+
+test('a payment refused because the stall was paid in cash removes Pay without waiting for a poll', async () => {
+  const { paymentGateway, stallServer } = await openPayParking();
+  stallServer.recordCashPayment();
+  paymentGateway.paymentResults.push('session_already_paid');
+
+  await pressGuardedButton('Pay ¥1,100');
+
+  expect(getErrorText('session_already_paid')).toBeVisible();
+  expect(queryPayButton()).toBeNull();
+});

@@ -5,6 +5,7 @@ import type { RootStackParamList, ScreenName } from '../../../types/navigation';
 /** The queries that a payment can change. */
 export const PAYMENT_DEPENDENT_ROUTES: RouteName[] = [
   'listSessions',
+  'getSession',
   'listTickets',
   'listPoints',
   'listMonthlyPoints',
