@@ -41,6 +41,7 @@ export const parking = defineMessages({
     },
     pay: {
       toPay: 'To pay',
+      enteredAt: 'In at {{time}}',
       discount: '{{fee}} − {{discount}} in tickets',
       nextIncrease: 'Fee goes up to {{amount}} at {{time}}',
       increaseAfterHold: 'Fee goes up to {{amount}} when the hold ends',
@@ -48,7 +49,7 @@ export const parking = defineMessages({
       forfeited:
         '{{amount}} of ticket value will be lost. Tickets give no change.',
       breakdown: 'Breakdown',
-      priceHold: 'Price held · {{time}} left',
+      priceHold: 'This price holds for {{time}}',
       holdEnded: 'The price hold ended',
       renew: 'Get the new price',
       priceChanged:
@@ -98,6 +99,7 @@ export const parking = defineMessages({
     },
     pay: {
       toPay: 'お支払い金額',
+      enteredAt: '{{time}} 入庫',
       discount: '{{fee}} − サービス券 {{discount}}',
       nextIncrease: '{{time}}から駐車料金は {{amount}} になります',
       increaseAfterHold: '有効時間後の駐車料金は {{amount}} になります',

@@ -24,7 +24,7 @@ test('a quote holds its price for 10 minutes, then its successor is shown and no
   const { api, paymentGateway } = await openPayParking();
 
   await suspendApp(10 * MINUTE_MS - 1000);
-  expect(screen.getByText('Price held · 0:01 left')).toBeVisible();
+  expect(screen.getByText('This price holds for 0:01')).toBeVisible();
   expect(queryPayButton('¥1,100')).toBeEnabled();
 
   await advanceTime(1000);

@@ -51,7 +51,7 @@ export function QuotePanel({
         quote.stallNo
       )}
       detail={formatter.joinParts(
-        t('parking.session.since', {
+        t('parking.pay.enteredAt', {
           time: formatter.formatTime(quote.entryAt),
         }),
         formatter.formatDuration(
