@@ -15,3 +15,13 @@ test('the dialog closes after a deletion whose response was lost', async () => {
   expect(screen.queryByText('Delete this payment method?')).toBeNull();
   expect(screen.getByText('No payment methods yet')).toBeOnTheScreen();
 });
+
+test('a deletion that has been sent cannot be cancelled', async () => {
+  await openSettings([/Payment methods/, /Expires/, 'Delete', 'Delete'], {
+    handlers: { deletePaymentMethod: () => new Promise(() => {}) },
+  });
+
+  await press('Close');
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});

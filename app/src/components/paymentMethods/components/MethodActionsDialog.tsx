@@ -24,7 +24,10 @@ export function MethodActionsDialog({ method, onClose }: Props): ReactNode {
   const params = { id: method.id };
 
   return isConfirmingDeletion ? (
-    <Dialog title={t('paymentMethods.deletion.title')} onClose={onClose}>
+    <Dialog
+      title={t('paymentMethods.deletion.title')}
+      onClose={() => !deletion.isPending && onClose()}
+    >
       <AppText color="textSecondary">
         {t('paymentMethods.deletion.message', { method: methodName })}
       </AppText>
@@ -39,6 +42,7 @@ export function MethodActionsDialog({ method, onClose }: Props): ReactNode {
       <Button
         label={t('common.cancel')}
         variant="secondary"
+        isDisabled={deletion.isPending}
         onPress={onClose}
       />
     </Dialog>
