@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasIconSpace } from '../../../hooks/useHasIconSpace';
 import { spacing } from '../../../theme';
 import { AppText, IconTile } from '../../common';
 
@@ -15,9 +16,10 @@ export function StepIntroduction({
   heading,
   explanation,
 }: Props): ReactNode {
+  const hasIconSpace = useHasIconSpace();
   return (
     <View style={styles.introduction}>
-      <IconTile icon={icon} />
+      {hasIconSpace && <IconTile icon={icon} />}
       <View style={styles.text}>
         <AppText role="heading" variant="button">
           {heading}

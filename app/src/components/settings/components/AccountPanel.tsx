@@ -4,6 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasIconSpace } from '../../../hooks/useHasIconSpace';
 import { colors, radii, spacing } from '../../../theme';
 import { AppText, Badge, Button, Panel } from '../../common';
 
@@ -15,6 +16,7 @@ interface Props {
 export function AccountPanel({ user }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasIconSpace = useHasIconSpace();
   const role = user?.tier ?? 'visitor';
   const displayName = user
     ? (user.name ?? user.nickname)
@@ -22,9 +24,11 @@ export function AccountPanel({ user }: Props): ReactNode {
   return (
     <Panel isMain style={role === 'full' && styles.memberPanel}>
       <View style={styles.identity}>
-        <View style={styles.avatar}>
-          <UserRound size={28} color={colors.accent} />
-        </View>
+        {hasIconSpace && (
+          <View style={styles.avatar}>
+            <UserRound size={28} color={colors.accent} />
+          </View>
+        )}
         <View style={styles.text}>
           {displayName ? (
             <AppText variant="button" style={styles.name}>

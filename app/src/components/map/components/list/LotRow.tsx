@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { useHasIconSpace } from '../../../../hooks/useHasIconSpace';
 import { spacing } from '../../../../theme';
 import {
   AppText,
@@ -26,13 +27,16 @@ interface Props {
 export function LotRow({ listing, stay, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const hasIconSpace = useHasIconSpace();
   const { type, status, available } = listing;
   return (
     <Touchable onPress={() => onPress(listing.id)} style={styles.row}>
-      <IconTile
-        icon={LOT_TYPE_ICONS[type].icon}
-        color={LOT_TYPE_ICONS[type].iconColor}
-      />
+      {hasIconSpace && (
+        <IconTile
+          icon={LOT_TYPE_ICONS[type].icon}
+          color={LOT_TYPE_ICONS[type].iconColor}
+        />
+      )}
       <View style={styles.content}>
         <View style={styles.text}>
           <AppText isBold>
@@ -46,20 +50,23 @@ export function LotRow({ listing, stay, onPress }: Props): ReactNode {
             )}
           </AppText>
         </View>
-        {type === 'reservable' && (
-          <View style={styles.longBadge}>
-            <Badge label={t('map.types.reservable')} />
+        {isParkingLot(listing) && (
+          <View style={styles.badges}>
+            {type === 'reservable' && (
+              <View style={styles.longBadge}>
+                <Badge label={t('map.types.reservable')} />
+              </View>
+            )}
+            {available ? (
+              <Badge
+                label={t('map.list.freeCount', { number: available })}
+                color={LOT_STATUS_COLORS[status]}
+              />
+            ) : (
+              <LotStatusBadge status={status} />
+            )}
           </View>
         )}
-        {isParkingLot(listing) &&
-          (available ? (
-            <Badge
-              label={t('map.list.freeCount', { number: available })}
-              color={LOT_STATUS_COLORS[status]}
-            />
-          ) : (
-            <LotStatusBadge status={status} />
-          ))}
       </View>
     </Touchable>
   );
@@ -78,6 +85,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    gap: spacing.xs,
+  },
+  badges: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
     gap: spacing.xs,
   },
   longBadge: { flexShrink: 1 },
