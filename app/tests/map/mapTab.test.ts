@@ -68,6 +68,23 @@ test('a lot:update to full removes the pin under "Available now"', async () => {
   expect(screen.queryByLabelText(/^Yaesu ·/)).toBeNull();
 });
 
+test('Lot detail stays subscribed while it loads, and repeats a request that predates a lot:update', async () => {
+  const { api, liveUpdates, lots } = await openMap();
+  const { getLot } = api.handlers;
+  let sendResponse;
+  api.handlers.getLot = () =>
+    new Promise((resolve) => (sendResponse = resolve));
+  await press(/^Yaesu · Space/);
+  expect(liveUpdates.lotArea).not.toBeNull();
+
+  lots[0] = FULL_LOT;
+  api.handlers.getLot = getLot;
+  await applyChange(() => liveUpdates.emit('lot:update', FULL_LOT));
+  await applyChange(() => sendResponse(buildLot()));
+
+  expect(screen.getByText('Full')).toBeTruthy();
+});
+
 test('marks the pins as outdated while the server fails', async () => {
   const { api, liveUpdates } = await openMap();
   const { searchLots } = api.handlers;

@@ -5,10 +5,8 @@ import {
   type Lot,
   type LotCluster,
   type LotFilter,
-  type RouteResponse,
   type Station,
 } from '@komadome/core';
-import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { buildQueryKey, useApiQuery } from '../../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
@@ -38,7 +36,6 @@ export function useAreaLots(
   zoom: number,
   filter: LotFilter
 ): AreaLots {
-  const queryClient = useQueryClient();
   const isActive = useIsScreenActive();
   const area = useMemo(
     () => padBox(visibleBox, AREA_PADDING_RATIO),
@@ -55,23 +52,16 @@ export function useAreaLots(
   const clusters = search?.clusters ?? NO_ITEMS;
 
   // A clustered area can be the whole country, whose events would outweigh a poll.
-  useLotUpdates(query, clusters.length > 0 ? null : area, (lot) => {
-    if (!isActive) {
-      return;
-    }
-    queryClient.setQueryData<RouteResponse<'searchLots'>>(
-      buildQueryKey('searchLots', request, undefined),
-      (previous) =>
-        previous && {
-          ...previous,
-          items: [...previous.items.filter(({ id }) => id !== lot.id), lot],
-        }
-    );
-    // The response in flight may predate the event.
-    if (query.isFetching) {
-      void query.refetch({ cancelRefetch: false }).then(() => query.refetch());
-    }
-  });
+  useLotUpdates(
+    query,
+    buildQueryKey('searchLots', request, undefined),
+    clusters.length > 0 ? null : area,
+    (previous, lot) =>
+      previous && {
+        ...previous,
+        items: [...previous.items.filter(({ id }) => id !== lot.id), lot],
+      }
+  );
 
   const hasStations = zoom >= MIN_STATION_ZOOM;
   const stationsQuery = useApiQuery(

@@ -4,7 +4,6 @@ import {
   type Instant,
   type Lot,
 } from '@komadome/core';
-import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { buildQueryKey, useApiQuery } from '../../../hooks/useApiQuery';
 import { useServices } from '../../../providers/ServicesContext';
@@ -24,7 +23,6 @@ interface LiveLot {
 /** Returns the newer of the fetched lot and the map's cached pin, so that a lot opens at once and offline. */
 export function useLiveLot(lotId: string): LiveLot {
   const { serverClock } = useServices();
-  const queryClient = useQueryClient();
   const request = { params: { id: lotId } };
   const query = useApiQuery('getLot', request);
   const lastSearch = useLastResponse('searchLots');
@@ -47,14 +45,12 @@ export function useLiveLot(lotId: string): LiveLot {
     () => (lot ? createBoxAround(lot, SUBSCRIPTION_RADIUS_METERS) : null),
     [lot]
   );
-  useLotUpdates(query, area, (updatedLot) => {
-    if (updatedLot.id === lotId) {
-      queryClient.setQueryData(
-        buildQueryKey('getLot', request, undefined),
-        updatedLot
-      );
-    }
-  });
+  useLotUpdates(
+    query,
+    buildQueryKey('getLot', request, undefined),
+    area,
+    (previous, updatedLot) => (updatedLot.id === lotId ? updatedLot : previous)
+  );
 
   return {
     data: lot,

@@ -1,5 +1,9 @@
 import { MINUTE_MS, type BoundingBox, type Lot } from '@komadome/core';
-import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { POLL_INTERVAL_MS } from '../../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
@@ -8,20 +12,22 @@ import {
   useLiveEvent,
 } from '../../../hooks/useLiveEvent';
 import { useServices } from '../../../providers/ServicesContext';
-import {
-  hasLastFetchFailed,
-  type QueryOutcome,
-} from '../utils/hasLastFetchFailed';
+import { hasLastFetchFailed } from '../utils/hasLastFetchFailed';
 
 /** A dead socket can report connected, so a subscribed screen still refetches at this interval. */
 export const SUBSCRIBED_REFETCH_INTERVAL_MS = MINUTE_MS;
 
+/** A socket has one area. A screen that opens sets it before the screen below loses the focus. */
+let latestArea: BoundingBox | null = null;
+
 /** Keeps query current while the screen is active: by lot:update within area, or by polling without a socket, without an area or after a failed fetch. */
-export function useLotUpdates(
-  query: QueryOutcome & Pick<UseQueryResult, 'refetch'>,
+export function useLotUpdates<Data>(
+  query: UseQueryResult<Data>,
+  queryKey: QueryKey,
   area: BoundingBox | null,
-  onLotUpdate: (lot: Lot) => void
+  applyLotUpdate: (data: Data | undefined, lot: Lot) => Data | undefined
 ): void {
+  const queryClient = useQueryClient();
   const { liveUpdates } = useServices();
   const isActive = useIsScreenActive();
   const isSubscribed = useIsSocketConnected() && area !== null;
@@ -37,8 +43,13 @@ export function useLotUpdates(
     if (!isActive || !area) {
       return undefined;
     }
+    latestArea = area;
     liveUpdates.setLotArea(area);
-    return () => liveUpdates.setLotArea(null);
+    return () => {
+      if (latestArea === area) {
+        liveUpdates.setLotArea(null);
+      }
+    };
   }, [liveUpdates, isActive, area]);
 
   useEffect(() => {
@@ -55,5 +66,22 @@ export function useLotUpdates(
     return () => clearInterval(timer);
   }, [isActive, intervalMs]);
 
-  useLiveEvent('lot:update', onLotUpdate);
+  /** The response in flight may predate an event or the subscription. */
+  function repeatRequestInFlight(): void {
+    if (queryClient.isFetching({ queryKey, exact: true }) > 0) {
+      void query
+        .refetch({ cancelRefetch: false })
+        .then(() => query.refetch({ cancelRefetch: false }));
+    }
+  }
+
+  useLiveEvent('connect', repeatRequestInFlight);
+  useLiveEvent('lot:update', (lot) => {
+    if (isActive) {
+      queryClient.setQueryData<Data>(queryKey, (data) =>
+        applyLotUpdate(data, lot)
+      );
+      repeatRequestInFlight();
+    }
+  });
 }
