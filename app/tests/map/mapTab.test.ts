@@ -85,6 +85,17 @@ test('Lot detail stays subscribed while it loads, and repeats a request that pre
   expect(screen.getByText('Full')).toBeTruthy();
 });
 
+test('an unchanged area keeps its subscription when the lot changes', async () => {
+  const { liveUpdates } = await openMap();
+  await press(/^Yaesu · Space/);
+  const setLotArea = jest.spyOn(liveUpdates, 'setLotArea');
+
+  await applyChange(() => liveUpdates.emit('lot:update', FULL_LOT));
+
+  expect(screen.getByText('Full')).toBeTruthy();
+  expect(setLotArea).not.toHaveBeenCalled();
+});
+
 test('marks the pins as outdated while the server fails', async () => {
   const { api, liveUpdates } = await openMap();
   const { searchLots } = api.handlers;

@@ -37,10 +37,7 @@ export function useAreaLots(
   filter: LotFilter
 ): AreaLots {
   const isActive = useIsScreenActive();
-  const area = useMemo(
-    () => padBox(visibleBox, AREA_PADDING_RATIO),
-    [visibleBox]
-  );
+  const area = padBox(visibleBox, AREA_PADDING_RATIO);
   const bbox = area.join();
 
   const request = { query: { ...filter, bbox, type: filter.type?.join() } };

@@ -4,7 +4,6 @@ import {
   type Instant,
   type Lot,
 } from '@komadome/core';
-import { useMemo } from 'react';
 import { buildQueryKey, useApiQuery } from '../../../hooks/useApiQuery';
 import { useServices } from '../../../providers/ServicesContext';
 import { useLastResponse } from './useLastResponse';
@@ -41,10 +40,7 @@ export function useLiveLot(lotId: string): LiveLot {
     .sort((left, right) => right.fetchedAtMs - left.fetchedAtMs);
   const lot = newest?.lot;
 
-  const area = useMemo(
-    () => (lot ? createBoxAround(lot, SUBSCRIPTION_RADIUS_METERS) : null),
-    [lot]
-  );
+  const area = lot ? createBoxAround(lot, SUBSCRIPTION_RADIUS_METERS) : null;
   useLotUpdates(
     query,
     buildQueryKey('getLot', request, undefined),

@@ -39,18 +39,22 @@ export function useLotUpdates<Data>(
     query.refetch({ cancelRefetch: false })
   );
 
+  // An event between unsubscribing and subscribing is lost, so an equal area keeps its subscription.
+  const areaKey = area?.join();
+  const getArea = useEffectEvent(() => area);
   useEffect(() => {
-    if (!isActive || !area) {
+    const ownArea = getArea();
+    if (!isActive || !ownArea) {
       return undefined;
     }
-    latestArea = area;
-    liveUpdates.setLotArea(area);
+    latestArea = ownArea;
+    liveUpdates.setLotArea(ownArea);
     return () => {
-      if (latestArea === area) {
+      if (latestArea === ownArea) {
         liveUpdates.setLotArea(null);
       }
     };
-  }, [liveUpdates, isActive, area]);
+  }, [liveUpdates, isActive, areaKey]);
 
   useEffect(() => {
     if (isActive) {
