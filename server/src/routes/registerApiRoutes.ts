@@ -12,8 +12,8 @@ import {
   authenticateCaller,
   type Caller,
 } from '../workflows/accounts/authenticateCaller';
-import { getLanguage } from './getLanguage';
 import { HANDLERS } from './handlerTable';
+import { RequestView } from './RequestView';
 import { ValidationError } from './sendError';
 
 declare module 'fastify' {
@@ -79,18 +79,7 @@ function registerRoute(
         ? []
         : [(request) => authorizeRequest(context, request, roles)],
     async handler(request, reply) {
-      const result = await handleRequest(
-        {
-          params: request.params,
-          query: request.query,
-          headers: request.headers,
-          body: request.body,
-          caller: request.caller,
-          language: getLanguage(request),
-          ipAddress: request.ip,
-        },
-        context
-      );
+      const result = await handleRequest(new RequestView(request), context);
       // A Buffer is JSON that the handler has serialised, and Fastify sends it as it is.
       if (Buffer.isBuffer(result)) {
         reply.type('application/json; charset=utf-8');

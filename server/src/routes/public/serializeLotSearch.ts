@@ -2,7 +2,7 @@ import type { RouteResponse } from '@komadome/core';
 import type { LotSearchMatches } from '../../modules/lots/LotIndex';
 
 const ITEMS_START = Buffer.from('{"items":[');
-const COMMA = Buffer.from(',');
+const COMMA = ','.charCodeAt(0);
 
 /** Joins the cached JSON of each lot into the response of searchLots. */
 export function serializeLotSearch(
@@ -14,13 +14,20 @@ export function serializeLotSearch(
     clusters,
     generatedAt: generatedAt.toISOString(),
   };
-  const chunks: Uint8Array[] = [ITEMS_START];
+  const ending = Buffer.from(`],${JSON.stringify(otherFields).slice(1)}`);
+  let byteCount = ITEMS_START.length + ending.length;
   for (const json of serializedLots) {
-    if (chunks.length > 1) {
-      chunks.push(COMMA);
-    }
-    chunks.push(json);
+    byteCount += json.length + 1;
   }
-  chunks.push(Buffer.from(`],${JSON.stringify(otherFields).slice(1)}`));
-  return Buffer.concat(chunks);
+  // Buffer.concat is slower, because each comma would be a chunk of its own.
+  const body = Buffer.allocUnsafe(byteCount);
+  let offset = ITEMS_START.copy(body);
+  for (const json of serializedLots) {
+    if (offset > ITEMS_START.length) {
+      body[offset++] = COMMA;
+    }
+    body.set(json, offset);
+    offset += json.length;
+  }
+  return body.subarray(0, offset + ending.copy(body, offset));
 }

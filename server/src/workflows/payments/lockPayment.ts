@@ -31,18 +31,15 @@ export async function lockPayment(
   transaction: Transaction,
   unlockedPayment: PaymentRow
 ): Promise<LockedPayment> {
-  const purchase = await PURCHASE_LOCKERS[unlockedPayment.context](
-    context,
-    transaction,
-    unlockedPayment
-  );
-  const payment = requireFound(
-    await transaction.payments.findOne(
-      { id: unlockedPayment.id },
-      { lock: 'wait' }
-    )
-  );
-  return { payment, purchase };
+  const [purchase, payment] = await Promise.all([
+    PURCHASE_LOCKERS[unlockedPayment.context](
+      context,
+      transaction,
+      unlockedPayment
+    ),
+    transaction.payments.findOne({ id: unlockedPayment.id }, { lock: 'wait' }),
+  ]);
+  return { payment: requireFound(payment), purchase };
 }
 
 export function publishPayment(

@@ -27,6 +27,7 @@ export interface LockedPurchase {
   }): Promise<Partial<PaymentRow>>;
 }
 
+/** Must start its locking statement before its first await, because lockPayment sends the payment's right after it. */
 export type PurchaseLocker = (
   context: ServerContext,
   transaction: Transaction,
