@@ -8,14 +8,14 @@ const NOW = '2026-12-31T15:30:00Z';
 
 test.each([
   ['formatTime', [NOW], '00:30', '00:30'],
-  ['formatTime', ['2026-12-31T14:59:00Z'], 'Yesterday 23:59', '昨日 23:59'],
+  ['formatTime', ['2026-12-31T14:59:00Z'], 'yesterday 23:59', '昨日 23:59'],
   ['formatDate', ['2027-01-31'], '31 Jan', '1月31日'],
   ['formatDate', ['2026-12-01'], '1 Dec 2026', '2026年12月1日'],
   ['formatMonth', ['2027-02'], 'Feb 2027', '2027年2月'],
   [
     'formatTimeRange',
     ['2026-12-31T13:00:00Z', NOW],
-    'Yesterday 22:00–Today 00:30',
+    'yesterday 22:00–today 00:30',
     '昨日 22:00〜今日 00:30',
   ],
   [

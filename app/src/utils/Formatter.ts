@@ -87,14 +87,16 @@ export class Formatter {
     return `${this.formatDay(instant)} ${toTokyoTime(instant)}`;
   }
 
-  /** "14:05", with the day unless it is the day of reference, which defaults to now. */
+  /** "14:05", or "yesterday 14:05" when it is not on the day of reference, for use inside a sentence. */
   formatTime(
     instant: Instant,
     reference: Instant = this.serverClock.getTimeMs()
   ): string {
     return toTokyoDate(instant) === toTokyoDate(reference)
       ? toTokyoTime(instant)
-      : this.formatDayAndTime(instant);
+      : this.formatDayAndTime(instant).replace(/^[A-Z]/, (letter) =>
+          letter.toLowerCase()
+        );
   }
 
   /** "12:45–14:20". */

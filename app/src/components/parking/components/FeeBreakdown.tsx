@@ -6,10 +6,10 @@ import { DetailRow, Panel, Section } from '../../common';
 
 interface Props {
   fee: ParkingFee;
-  discountYen?: number;
+  discountYen: number;
 }
 
-export function FeeBreakdown({ fee, discountYen = 0 }: Props): ReactNode {
+export function FeeBreakdown({ fee, discountYen }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t('parking.pay.breakdown')}>

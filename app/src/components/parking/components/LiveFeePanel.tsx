@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { spacing } from '../../../theme';
+import { FeeLineItems } from '../../checkout';
 import { AmountPanel, AppText, ProgressBar } from '../../common';
 import { useLiveFee } from '../hooks/useLiveFee';
 
@@ -55,6 +56,12 @@ export function LiveFeePanel({ session, children }: Props): ReactNode {
         </View>
       )}
       {children ? <View style={styles.block}>{children}</View> : null}
+      {/* After a projected increase, the line items are outdated until the next response. */}
+      {feeYen === session.feeYen && session.feeLineItems.length > 0 && (
+        <View style={styles.block}>
+          <FeeLineItems items={session.feeLineItems} />
+        </View>
+      )}
     </AmountPanel>
   );
 }

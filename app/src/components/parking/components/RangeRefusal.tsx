@@ -9,7 +9,6 @@ import {
   LocationAccessButton,
 } from '../../common';
 import type { ParkingCheckout } from '../hooks/useParkingCheckout';
-import { FeeBreakdown } from './FeeBreakdown';
 import { InaccuracyNote } from './InaccuracyNote';
 import { LiveFeePanel } from './LiveFeePanel';
 
@@ -41,7 +40,6 @@ export function RangeRefusal({
       {trackedSession ? (
         <>
           <LiveFeePanel session={trackedSession} />
-          <FeeBreakdown fee={trackedSession} />
           <Banner message={t('parking.pay.rangeRule')} />
         </>
       ) : (
