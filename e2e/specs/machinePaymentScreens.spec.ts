@@ -1,4 +1,4 @@
-import { getErrorMessage, LANGUAGES } from '@komadome/core';
+import { translateErrorCode, LANGUAGES } from '@komadome/core';
 import { TEST_LOGINS } from '../../dev/testData';
 import { expect, test } from '../support/fixtures';
 
@@ -33,14 +33,14 @@ for (const language of LANGUAGES) {
       })
     ).rejects.toMatchObject({ code: 'ticket_not_found' });
     await expect(
-      phone.getText(getErrorMessage('ticket_not_found', language))
+      phone.getText(translateErrorCode('ticket_not_found', language))
     ).toBeVisible();
     await phone.auditScreen('machine-qr-refused');
 
     server.processor.scriptedChargeOutcomes.push('declined');
     await server.scanAtMachine(lot, await phone.readDisplayedCode());
     await expect(
-      phone.getText(getErrorMessage('payment_declined', language))
+      phone.getText(translateErrorCode('payment_declined', language))
     ).toBeVisible();
     await phone.auditScreen('result-declined');
 

@@ -1,4 +1,4 @@
-import { getErrorMessage, LANGUAGES } from '@komadome/core';
+import { translateErrorCode, LANGUAGES } from '@komadome/core';
 import { expect, test } from '../support/fixtures';
 import {
   getFallbackPin,
@@ -166,14 +166,14 @@ for (const language of LANGUAGES) {
     await typeSearchText(phone, yaesu);
     await phone.press(new RegExp(`^${yaesu}.*${selectText('Chuo', '中央区')}`));
     await expect(
-      phone.getText(getErrorMessage('out_of_range', language))
+      phone.getText(translateErrorCode('out_of_range', language))
     ).toBeVisible();
     await expect(payButton).toBeDisabled();
     await phone.auditScreen('lot-detail-out-of-range');
 
     await phone.setPermission('location', 'undetermined');
     await expect(
-      phone.getText(getErrorMessage('location_required', language))
+      phone.getText(translateErrorCode('location_required', language))
     ).toBeVisible();
     await expect(payButton).toBeDisabled();
     await phone.auditScreen('lot-detail-no-location');

@@ -1,4 +1,9 @@
-import { DAY_MS, getErrorMessage, LANGUAGES, SECOND_MS } from '@komadome/core';
+import {
+  DAY_MS,
+  translateErrorCode,
+  LANGUAGES,
+  SECOND_MS,
+} from '@komadome/core';
 import { TEST_CARDS } from '../../dev/testData';
 import { expect, test } from '../support/fixtures';
 import { verifyPhone } from '../support/verifyPhone';
@@ -29,7 +34,7 @@ function getDecisionButton({ page }, decision) {
 
 function expectError(phone, code) {
   return expect(
-    phone.getText(getErrorMessage(code, phone.language))
+    phone.getText(translateErrorCode(code, phone.language))
   ).toBeVisible();
 }
 

@@ -1,4 +1,4 @@
-import { getErrorMessage, LANGUAGES } from '@komadome/core';
+import { translateErrorCode, LANGUAGES } from '@komadome/core';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 
@@ -64,7 +64,7 @@ for (const language of LANGUAGES) {
     );
     await firstPayButton.click();
     await expect(
-      phone.getText(getErrorMessage('slot_unavailable', language))
+      phone.getText(translateErrorCode('slot_unavailable', language))
     ).toBeVisible();
     expect((await user.call('listPayments')).items).toEqual([]);
     expect(

@@ -1,4 +1,4 @@
-import { getErrorMessage, LANGUAGES } from '@komadome/core';
+import { translateErrorCode, LANGUAGES } from '@komadome/core';
 import { randomUUID } from 'node:crypto';
 import { TEST_LOGINS } from '../../dev/testData';
 import { expect, test } from '../support/fixtures';
@@ -81,7 +81,7 @@ for (const language of LANGUAGES) {
     await expect(phone.getText(t('settings.phone.unchanged'))).toBeVisible();
     await verifyPhone(phone, server, TEST_LOGINS.full.phone);
     await expect(
-      phone.getText(getErrorMessage('phone_in_use', language))
+      phone.getText(translateErrorCode('phone_in_use', language))
     ).toBeVisible();
     await phone.auditScreen('change-phone');
     await verifyPhone(phone, server, '+818055556666');
@@ -160,7 +160,7 @@ for (const language of LANGUAGES) {
     );
     await phone.press(t('settings.deletion.title'));
     await expect(
-      phone.getText(getErrorMessage('deletion_blocked_by_payment', language))
+      phone.getText(translateErrorCode('deletion_blocked_by_payment', language))
     ).toBeVisible();
     await expect(phone.getButton(t('settings.deletion.action'))).toBeDisabled();
     await phone.auditScreen('delete-account-blocked');

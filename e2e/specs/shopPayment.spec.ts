@@ -1,4 +1,4 @@
-import { getErrorMessage, LANGUAGES } from '@komadome/core';
+import { translateErrorCode, LANGUAGES } from '@komadome/core';
 import { TEST_CARDS, TEST_LOGINS } from '../../dev/testData';
 import { expect, test } from '../support/fixtures';
 
@@ -19,7 +19,7 @@ for (const language of LANGUAGES) {
 
     await amountField.fill('12.5');
     await expect(
-      phone.getText(getErrorMessage('shop_amount_invalid', language))
+      phone.getText(translateErrorCode('shop_amount_invalid', language))
     ).toBeVisible();
     await phone.auditScreen('shop-pay-invalid-amount');
 

@@ -1,4 +1,4 @@
-import { getErrorMessage, LANGUAGES } from '@komadome/core';
+import { translateErrorCode, LANGUAGES } from '@komadome/core';
 import { TEST_LOGINS } from '../../dev/testData';
 import { expect, test } from '../support/fixtures';
 import { verifyPhone } from '../support/verifyPhone';
@@ -17,7 +17,7 @@ for (const language of LANGUAGES) {
     await phone.getField(t('auth.phone.label')).fill('03-1234-5678');
     await phone.press(t('auth.phone.send'));
     await expect(
-      phone.getText(getErrorMessage('invalid_phone', language))
+      phone.getText(translateErrorCode('invalid_phone', language))
     ).toBeVisible();
     await phone.getField(t('auth.phone.label')).fill('+81 80 1234 5678');
     await expect(phone.getField(t('auth.phone.label'))).toHaveValue(
@@ -33,7 +33,7 @@ for (const language of LANGUAGES) {
       .getField(t('auth.code.label'))
       .fill(verificationCode === '123456' ? '654321' : '123456');
     await expect(
-      phone.getText(getErrorMessage('sms_code_incorrect', language))
+      phone.getText(translateErrorCode('sms_code_incorrect', language))
     ).toBeVisible();
     await phone.auditScreen('sms-code');
 
@@ -44,7 +44,7 @@ for (const language of LANGUAGES) {
     await phone.getField(t('auth.profile.birthDate')).fill('2999/01/01');
     await phone.press(t('auth.profile.becomeMember'));
     await expect(
-      phone.getText(getErrorMessage('invalid_email', language))
+      phone.getText(translateErrorCode('invalid_email', language))
     ).toBeVisible();
     await phone.auditScreen('profile-full');
 

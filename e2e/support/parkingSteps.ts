@@ -1,4 +1,4 @@
-import { formatQrPayload, getErrorMessage } from '@komadome/core';
+import { formatQrPayload, translateErrorCode } from '@komadome/core';
 import { expect } from '@playwright/test';
 
 export async function enterStall(phone, stallNo) {
@@ -38,7 +38,9 @@ export function expectText(phone, key, values) {
 
 export function expectErrorText(phone, errorCode) {
   return expect(
-    phone.getText(getErrorMessage(errorCode, phone.language), { exact: true })
+    phone.getText(translateErrorCode(errorCode, phone.language), {
+      exact: true,
+    })
   ).toBeVisible();
 }
 

@@ -3,7 +3,7 @@ import {
   formatInteger,
   formatMethodName,
   formatYen,
-  getErrorMessage,
+  translateErrorCode,
   getTokyoDateParts,
   getTokyoDayStartMs,
   MINUTE_MS,
@@ -195,7 +195,7 @@ export class Formatter {
     }
     return error instanceof ResponseError
       ? error.message
-      : getErrorMessage(String(error), this.language);
+      : translateErrorCode(String(error), this.language);
   }
 
   /** Joins the parts that are not empty with a middle dot. */

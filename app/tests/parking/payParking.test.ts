@@ -1,4 +1,4 @@
-import { getErrorMessage, MINUTE_MS } from '@komadome/core';
+import { translateErrorCode, MINUTE_MS } from '@komadome/core';
 import { screen, userEvent } from '@testing-library/react-native';
 import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { buildList, buildTicket } from '../support/entities';
@@ -17,7 +17,7 @@ function queryPayButton(amount = '¥') {
 }
 
 function getErrorText(errorCode) {
-  return screen.getByText(getErrorMessage(errorCode, 'en'));
+  return screen.getByText(translateErrorCode(errorCode, 'en'));
 }
 
 test('a quote holds its price for 10 minutes, then its successor is shown and nothing is charged', async () => {

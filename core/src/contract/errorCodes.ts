@@ -46,6 +46,6 @@ export function isErrorCode(value: string): value is ErrorCode {
 }
 
 /** Returns the generic text for a code that this build does not know, such as one from a newer server. */
-export function getErrorMessage(code: string, language: Language): string {
+export function translateErrorCode(code: string, language: Language): string {
   return ERRORS[isErrorCode(code) ? code : 'internal_error'][language];
 }

@@ -1,4 +1,4 @@
-import { getErrorMessage, isErrorCode } from '@komadome/core';
+import { translateErrorCode, isErrorCode } from '@komadome/core';
 import { InvalidArgumentError } from 'commander';
 import type { z } from 'zod';
 import { printError } from '../production/printError';
@@ -39,7 +39,7 @@ export function createArgumentParser<Value>(
     }
     const message = errorMessage ?? result.error.issues[0]?.message ?? '';
     throw new InvalidArgumentError(
-      isErrorCode(message) ? getErrorMessage(message, 'en') : message
+      isErrorCode(message) ? translateErrorCode(message, 'en') : message
     );
   };
 }

@@ -1,4 +1,4 @@
-import { getErrorMessage } from '@komadome/core';
+import { translateErrorCode } from '@komadome/core';
 import { ApiError } from '../support/ApiError';
 
 function describeError(error: unknown): string {
@@ -8,7 +8,7 @@ function describeError(error: unknown): string {
   // The AggregateError of a refused connection has a code and an empty message.
   const message =
     error instanceof ApiError
-      ? `${getErrorMessage(error.code, 'en')} (${error.code})`
+      ? `${translateErrorCode(error.code, 'en')} (${error.code})`
       : error.message || String((error as NodeJS.ErrnoException).code);
   return error.cause
     ? `${message}\n  Cause: ${describeError(error.cause)}`

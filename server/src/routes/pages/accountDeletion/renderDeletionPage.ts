@@ -1,6 +1,6 @@
 import {
   formatMobileNumber,
-  getErrorMessage,
+  translateErrorCode,
   type ErrorCode,
   type Language,
 } from '@komadome/core';
@@ -65,7 +65,7 @@ function renderStep(
 ): string[] {
   const text = DELETION_TEXT[language];
   const errorHtml = errorCode
-    ? `<p id="error" class="error" role="alert">${escapeHtml(getErrorMessage(errorCode, language))}</p>`
+    ? `<p id="error" class="error" role="alert">${escapeHtml(translateErrorCode(errorCode, language))}</p>`
     : '';
   const renderRestartLink = (label: string): string =>
     `<a class="link" href="?lang=${language}">${label}</a>`;
