@@ -156,7 +156,7 @@ export const checkout = defineMessages({
       sessionCap: '入庫後最大 {{amount}} 適用',
       grace: '無料時間内',
       reserved: '予約時間 {{range}}',
-      settled: '精算済み',
+      settled: '前回までの精算額',
       showAll: '{{number}}件の内訳をすべて表示',
     },
     action: {
