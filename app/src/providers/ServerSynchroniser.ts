@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@komadome/core';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useApiQuery, useInvalidateRoutes } from '../hooks/useApiQuery';
@@ -9,20 +9,16 @@ import { useLiveEvent } from '../hooks/useLiveEvent';
 import { CACHE_KEYS } from '../services/OfflineCache';
 import { useAuth } from './AuthProvider';
 import { useServices } from './ServicesContext';
+import { useOnlineStateUpdates } from './useOnlineStateUpdates';
 
 /** Connects the query cache, the socket and the server clock to the app's lifecycle and connectivity. */
 export function ServerSynchroniser(): null {
-  const {
-    apiClient,
-    serverClock,
-    liveUpdates,
-    connectivityMonitor,
-    offlineCache,
-  } = useServices();
+  const { apiClient, serverClock, liveUpdates, offlineCache } = useServices();
   const { user, updateUser } = useAuth();
   const invalidateRoutes = useInvalidateRoutes();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
+  useOnlineStateUpdates();
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
@@ -45,18 +41,6 @@ export function ServerSynchroniser(): null {
       }
     });
   }, [apiClient, serverClock, offlineCache]);
-
-  useEffect(
-    () =>
-      connectivityMonitor.subscribe((isConnected) =>
-        onlineManager.setOnline(isConnected)
-      ),
-    [connectivityMonitor]
-  );
-  useEffect(
-    () => apiClient.responses.subscribe(() => onlineManager.setOnline(true)),
-    [apiClient]
-  );
 
   useEffect(
     () =>

@@ -31,8 +31,12 @@ interface JsonRequest {
 export class ApiClient {
   bearerToken: string | null = null;
   language: Language = 'ja';
-  /** Emits for each answer of the Komadome server, which proves that the device is online. */
-  readonly responses = new Emitter();
+  /** The number of requests sent, which is also the index of the next one. */
+  requestCount = 0;
+  /** Emits the index of each request that the Komadome server answers. */
+  readonly responses = new Emitter<number>();
+  /** Emits the index of each request that is unreachable or times out. */
+  readonly connectionFailures = new Emitter<number>();
   /** Emits when the server refuses the current bearerToken. */
   readonly tokenRejections = new Emitter();
 
@@ -96,6 +100,7 @@ export class ApiClient {
     const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
     signal?.addEventListener('abort', abortRequest);
     const getElapsedMs = this.serverClock.startStopwatch();
+    const requestIndex = this.requestCount++;
     try {
       const response = await this.fetchResponse(url, {
         method,
@@ -110,10 +115,13 @@ export class ApiClient {
       const serverTime = response.headers.get(SERVER_TIME_HEADER);
       if (serverTime) {
         this.serverClock.synchronise(Number(serverTime), getElapsedMs());
-        this.responses.emit();
+        this.responses.emit(requestIndex);
       }
       return { status: response.status, text: await response.text() };
     } catch {
+      if (!signal?.aborted) {
+        this.connectionFailures.emit(requestIndex);
+      }
       throw new ConnectionError(
         controller.signal.aborted ? 'timeout' : 'unreachable'
       );
