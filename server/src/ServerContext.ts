@@ -62,3 +62,6 @@ export interface ServerContext extends ServerDependencies {
   lotIndex: LotIndex;
   lotChangeFeed: LotChangeFeed;
 }
+
+/** What a step needs while it runs in its caller's transaction. */
+export type TransactionContext = Pick<ServerContext, 'clock' | 'events'>;

@@ -1,11 +1,11 @@
 import type { Transaction } from '../../database/Store';
 import type { PaymentRow, PointsEntryRow } from '../../database/tables';
 import { appendPointsEntry } from '../../modules/points/pointsLedger';
-import type { ServerContext } from '../../ServerContext';
+import type { TransactionContext } from '../../ServerContext';
 
 /** Appends entry and tells the member after commit. A delta of 0 writes nothing. */
 export async function changePoints(
-  { clock, events }: ServerContext,
+  { clock, events }: TransactionContext,
   transaction: Transaction,
   entry: Omit<PointsEntryRow, 'id' | 'at'>
 ): Promise<void> {
@@ -19,7 +19,7 @@ export async function changePoints(
 
 /** Credits the stored pointsEarned, or subtracts it for a refund. */
 export function changePaymentPoints(
-  context: ServerContext,
+  context: TransactionContext,
   transaction: Transaction,
   payment: PaymentRow,
   direction: 'credit' | 'refund'

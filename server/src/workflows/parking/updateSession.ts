@@ -1,10 +1,10 @@
 import type { Transaction } from '../../database/Store';
 import { updateRow } from '../../database/Table';
 import type { ParkingSessionRow } from '../../database/tables';
-import type { ServerContext } from '../../ServerContext';
+import type { TransactionContext } from '../../ServerContext';
 
 export function publishSession(
-  { events }: ServerContext,
+  { events }: TransactionContext,
   transaction: Transaction,
   { id, lotId, stallNo, status, exitDeadline }: ParkingSessionRow
 ): void {
@@ -20,7 +20,7 @@ export function publishSession(
 
 /** Writes changes to a locked session and tells the lot's machine after commit. */
 export async function updateSession(
-  context: ServerContext,
+  context: TransactionContext,
   transaction: Transaction,
   session: ParkingSessionRow,
   changes: Partial<ParkingSessionRow>

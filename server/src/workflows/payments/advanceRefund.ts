@@ -1,14 +1,17 @@
 import type { PaymentRow } from '../../database/tables';
-import type { ServerContext } from '../../ServerContext';
+import type { ServerContext, TransactionContext } from '../../ServerContext';
 import { requireFound } from '../../support/ApiError';
 import { updatePayment } from './lockPayment';
 
 /** After this many consecutive failures the refund is listed for the operator. */
 const REFUND_ATTEMPT_LIMIT = 5;
 
+type RefundContext = TransactionContext &
+  Pick<ServerContext, 'store' | 'paymentProcessor'>;
+
 /** Sends or queries the current refund attempt. Only a confirmed failure leads to a new refund id. */
 export async function sendRefundAttempt(
-  context: ServerContext,
+  context: RefundContext,
   unlockedPayment: PaymentRow
 ): Promise<PaymentRow> {
   const { id, failedRefundCount } = unlockedPayment;
@@ -47,7 +50,7 @@ export async function sendRefundAttempt(
  * webhook of each failure would otherwise start the next attempt and exhaust them all at once.
  */
 export async function advanceRefund(
-  context: ServerContext,
+  context: RefundContext,
   payment: PaymentRow
 ): Promise<PaymentRow> {
   const isFirstAttempt = payment.failedRefundCount % REFUND_ATTEMPT_LIMIT === 0;

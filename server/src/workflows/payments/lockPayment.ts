@@ -2,7 +2,7 @@ import type { PaymentContext } from '@komadome/core';
 import type { Transaction } from '../../database/Store';
 import { updateRow } from '../../database/Table';
 import type { PaymentRow } from '../../database/tables';
-import type { ServerContext } from '../../ServerContext';
+import type { TransactionContext } from '../../ServerContext';
 import { requireFound } from '../../support/ApiError';
 import { lockParkingPurchase } from './purchases/parkingPurchase';
 import { lockReservationPurchase } from './purchases/reservationPurchase';
@@ -27,7 +27,7 @@ export interface LockedPayment {
  * parking session (oldest first) or reservation, payment, tickets (by id).
  */
 export async function lockPayment(
-  context: ServerContext,
+  context: TransactionContext,
   transaction: Transaction,
   unlockedPayment: PaymentRow
 ): Promise<LockedPayment> {
@@ -43,7 +43,7 @@ export async function lockPayment(
 }
 
 export function publishPayment(
-  { events }: ServerContext,
+  { events }: TransactionContext,
   transaction: Transaction,
   { id, userId, status }: PaymentRow
 ): void {
@@ -52,7 +52,7 @@ export function publishPayment(
 
 /** Writes changes to a locked payment and tells its owner after commit. */
 export async function updatePayment(
-  context: ServerContext,
+  context: TransactionContext,
   transaction: Transaction,
   payment: PaymentRow,
   changes: Partial<PaymentRow>

@@ -4,7 +4,7 @@ import type { PaymentRow } from '../../database/tables';
 import { findEffectivePayment } from '../../modules/payments/payments';
 import { markReceiptRefunded } from '../../modules/receipts/receipts';
 import { restoreTickets } from '../../modules/tickets/ticketUsage';
-import type { ServerContext } from '../../ServerContext';
+import type { TransactionContext } from '../../ServerContext';
 import { changePaymentPoints } from '../membership/changePoints';
 import { lockPayment, updatePayment, type LockedPayment } from './lockPayment';
 
@@ -29,7 +29,7 @@ export function requestRefund(
 
 /** Undoes the purchase, tickets and points at once. The reconciler then cancels or refunds the charge. */
 export async function reversePayment(
-  context: ServerContext,
+  context: TransactionContext,
   transaction: Transaction,
   { payment, purchase }: LockedPayment,
   reversalReason: ReversalReason
@@ -60,7 +60,7 @@ export async function reversePayment(
 
 /** Returns null when no app payment is paying or has paid the locked parking session. */
 export async function reverseSessionPayment(
-  context: ServerContext,
+  context: TransactionContext,
   transaction: Transaction,
   sessionId: string,
   reason: ReversalReason

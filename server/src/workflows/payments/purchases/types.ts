@@ -1,6 +1,6 @@
 import type { Transaction } from '../../../database/Store';
 import type { PaymentRow, TicketRow } from '../../../database/tables';
-import type { ServerContext } from '../../../ServerContext';
+import type { TransactionContext } from '../../../ServerContext';
 
 /** What is being paid for, validated and locked or held. */
 export interface PreparedPurchase extends Pick<
@@ -29,7 +29,7 @@ export interface LockedPurchase {
 
 /** Must start its locking statement before its first await, because lockPayment sends the payment's right after it. */
 export type PurchaseLocker = (
-  context: ServerContext,
+  context: TransactionContext,
   transaction: Transaction,
   payment: PaymentRow
 ) => Promise<LockedPurchase>;
