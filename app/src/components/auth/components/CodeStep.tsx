@@ -2,7 +2,6 @@ import {
   formatMobileNumber,
   SMS_CODE_LENGTH,
   type PhoneVerification,
-  type RouteResponse,
 } from '@komadome/core';
 import { useMutation } from '@tanstack/react-query';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -14,9 +13,8 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useCountdown } from '../../../hooks/useServerTime';
 import { applyDigitMask } from '../../../utils/applyDigitMask';
 import { Button, ErrorBanner, Screen, TextField } from '../../common';
+import type { SentCode } from '../hooks/useSendSmsCode';
 import { StepIntroduction } from './StepIntroduction';
-
-export type SentCode = RouteResponse<'sendSmsCode'> & { phone: string };
 
 interface Props {
   title: string;
@@ -108,6 +106,7 @@ export function CodeStep({
         <Button
           label={t('auth.code.changeNumber')}
           variant="link"
+          isDisabled={verification.isPending}
           onPress={onChangePhone}
         />
       </View>

@@ -1,9 +1,8 @@
 import type { PhoneVerification } from '@komadome/core';
-import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useServices } from '../../../providers/ServicesContext';
-import { hasErrorCode } from '../../../services/RequestError';
-import { CodeStep, type SentCode } from './CodeStep';
+import { Keyboard } from 'react-native';
+import { useSendSmsCode, type SentCode } from '../hooks/useSendSmsCode';
+import { CodeStep } from './CodeStep';
 import { PhoneStep } from './PhoneStep';
 
 interface Props {
@@ -25,29 +24,14 @@ export function PhoneVerificationFlow({
   findPhoneError,
   onVerify,
 }: Props): ReactNode {
-  const { apiClient } = useServices();
-  const queryClient = useQueryClient();
+  const sendSmsCode = useSendSmsCode();
   const [sentCode, setSentCode] = useState<SentCode>();
   const [isEditingPhone, setIsEditingPhone] = useState(true);
 
   async function sendCode(phone: string): Promise<void> {
-    // The query cache outlives this screen, so the code can still be entered after going back.
-    const queryKey = ['sentSmsCode', phone];
-    try {
-      queryClient.setQueryData<SentCode>(queryKey, {
-        phone,
-        ...(await apiClient.request('sendSmsCode', { body: { phone } })),
-      });
-    } catch (error) {
-      // The code that was just sent to the same number is still valid.
-      if (
-        !queryClient.getQueryData(queryKey) ||
-        !hasErrorCode(error, 'sms_resend_too_early')
-      ) {
-        throw error;
-      }
-    }
-    setSentCode(queryClient.getQueryData<SentCode>(queryKey));
+    // On Android, the next step's Screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    setSentCode(await sendSmsCode(phone));
     setIsEditingPhone(false);
   }
 
@@ -63,7 +47,7 @@ export function PhoneVerificationFlow({
     </PhoneStep>
   ) : (
     <CodeStep
-      key={sentCode.expiresAt}
+      key={String(sentCode.expiresAt)}
       title={title}
       sentCode={sentCode}
       onVerify={onVerify}
