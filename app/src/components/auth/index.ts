@@ -4,9 +4,8 @@ import { ProfileSetupScreen } from './ProfileSetupScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export { PhoneVerificationFlow } from './components/PhoneVerificationFlow';
-export { ProfileFields } from './components/ProfileFields';
+export { ProfileEditor } from './components/ProfileEditor';
 export { TierGate } from './components/TierGate';
-export { useProfileForm } from './hooks/useProfileForm';
 export { hasProfile } from './utils/accountFlow';
 
 export const authFeature: Feature = {
