@@ -75,3 +75,19 @@ test('a refused deletion is explained and keeps the user signed in', async () =>
   expect(screen.getByText(/while a payment is pending/)).toBeOnTheScreen();
   expect(screen.queryByText('Browse map')).toBeNull();
 });
+
+test('a deletion whose response was lost is reported once the token is rejected', async () => {
+  await openSettings(
+    ['Delete account', 'Delete account', 'Delete permanently'],
+    {
+      handlers: {
+        deleteMe(_request, api) {
+          api.handlers.getMe = () => 'unauthenticated';
+          throw new TypeError('Network request failed');
+        },
+      },
+    }
+  );
+
+  expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
+});

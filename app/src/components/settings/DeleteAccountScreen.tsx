@@ -1,9 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useAuth } from '../../providers/AuthProvider';
-import { useServices } from '../../providers/ServicesContext';
 import {
   Banner,
   Button,
@@ -13,20 +10,16 @@ import {
 } from '../common';
 import { DeletionConsequences } from './components/DeletionConsequences';
 import { PendingPaymentRow } from './components/PendingPaymentRow';
+import { useAccountDeletion } from './hooks/useAccountDeletion';
 import { useDeletionPreview } from './hooks/useDeletionPreview';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { apiClient } = useServices();
-  const { signOut } = useAuth();
   const [isConfirming, setIsConfirming] = useState(false);
   const preview = useDeletionPreview(!isConfirming);
   const unfinishedPayment = preview.data?.unfinishedPayment;
-  const deletion = useMutation({
-    mutationFn: () => apiClient.request('deleteMe', {}),
-    onSuccess: () => signOut('accountDeleted'),
-  });
+  const deletion = useAccountDeletion();
 
   return (
     <Screen
