@@ -1,5 +1,7 @@
 import { ERRORS, PAYMENT_RETURN_LINK } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
+import { ConnectionError } from '../../src/services/RequestError';
+import { buildList, buildMethod } from '../support/entities';
 import {
   advanceTime,
   applyChange,
@@ -88,6 +90,19 @@ test('a refusal keeps the input, and a success leaves without the discard questi
     },
   ]);
   expect(screen.queryByLabelText('Card number')).toBeNull();
+});
+
+test('a card whose registration response was lost is listed', async () => {
+  const { api, paymentGateway } = await fillCard();
+  paymentGateway.registrationResults.unshift(new ConnectionError('timeout'));
+  api.handlers.listPaymentMethods = () =>
+    buildList([buildMethod({ expYear: 2030 })]);
+
+  await press('Add card');
+  await press('Back');
+  await press('Discard');
+
+  expect(screen.getByText('Expires 12/30')).toBeOnTheScreen();
 });
 
 test('Add card is disabled while offline', async () => {

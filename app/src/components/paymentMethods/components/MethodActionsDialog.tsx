@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { DoubleTapGuard } from '../../checkout';
 import { AppText, Button, Dialog, ErrorBanner } from '../../common';
 
 interface Props {
@@ -32,13 +33,15 @@ export function MethodActionsDialog({ method, onClose }: Props): ReactNode {
         {t('paymentMethods.deletion.message', { method: methodName })}
       </AppText>
       <ErrorBanner error={deletion.error} />
-      <Button
-        label={t('common.delete')}
-        variant="destructive"
-        needsConnection
-        isLoading={deletion.isPending}
-        onPress={() => deletion.mutate({ params }, { onSuccess: onClose })}
-      />
+      <DoubleTapGuard>
+        <Button
+          label={t('common.delete')}
+          variant="destructive"
+          needsConnection
+          isLoading={deletion.isPending}
+          onPress={() => deletion.mutate({ params }, { onSuccess: onClose })}
+        />
+      </DoubleTapGuard>
       <Button
         label={t('common.cancel')}
         variant="secondary"

@@ -2,7 +2,11 @@ import type { MethodRegistration } from '@komadome/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { POLL_INTERVAL_MS, useApiQuery } from '../../../hooks/useApiQuery';
+import {
+  POLL_INTERVAL_MS,
+  useApiQuery,
+  useInvalidateRoutes,
+} from '../../../hooks/useApiQuery';
 import { useBackGuard } from '../../../hooks/useBackGuard';
 
 export interface RegistrationFlow<Input> {
@@ -29,6 +33,7 @@ export function useMethodRegistration<Input>(
 ): RegistrationFlow<Input> {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const invalidateRoutes = useInvalidateRoutes();
   // 'checking' lasts from the close of the action page until the server has been asked for the outcome.
   const [pageState, setPageState] = useState<'open' | 'checking' | 'closed'>(
     'closed'
@@ -36,6 +41,8 @@ export function useMethodRegistration<Input>(
   const start = useMutation({
     mutationFn: register,
     onSuccess: () => setPageState('open'),
+    // A lost response may hide a registered card.
+    onError: () => invalidateRoutes('listPaymentMethods'),
   });
   // A request that has been sent cannot be withdrawn, so its outcome must be shown.
   useBackGuard(start.isPending);
