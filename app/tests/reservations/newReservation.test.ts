@@ -179,6 +179,34 @@ test('Back is blocked during the request, and Result then opens once', async () 
   expect(api.listRequests('getPayment')).toHaveLength(1);
 });
 
+test('after Retry, Back leads from the review to the time and then to the list', async () => {
+  const payment = buildPayment({
+    context: 'reservation',
+    channel: 'app',
+    status: 'failed',
+    failureCode: 'payment_declined',
+    lotId: LOT.id,
+    purchase: {
+      ...buildPayment().purchase,
+      startAt: toTimestamp('01T16:00'),
+      endAt: toTimestamp('01T18:00'),
+    },
+  });
+  const { paymentGateway } = await openReviewStep({
+    handlers: { getPayment: () => payment },
+  });
+  paymentGateway.paymentResults.push(payment);
+  await pressGuardedButton('Pay ¥1,200');
+  await pressGuardedButton('Retry');
+
+  await press('Back');
+  expect(getRadio('16:00')).toBeChecked();
+  await press(/^Tue 2\sFeb/, 'radio');
+  await press('Back');
+
+  expect(screen.getByText('No upcoming reservations')).toBeOnTheScreen();
+});
+
 test('changing the time keeps the selected method', async () => {
   const mastercard = buildMethod({
     id: 'method-2',

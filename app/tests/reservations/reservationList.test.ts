@@ -116,6 +116,16 @@ test('the second tap of a double tap on Cancel does not confirm the cancellation
   expect(listOnlyIfFreeValues(app)).toEqual([]);
 });
 
+test('the dialog stays open while the cancellation is being sent', async () => {
+  const { api } = await openCancellation();
+  api.handlers.cancelReservation = () => new Promise(() => {});
+  await pressGuardedButton('Cancel reservation');
+
+  await press('Close');
+
+  expect(screen.getByRole('button', { name: 'Cancel reservation' })).toBeBusy();
+});
+
 test('a pending payment that is opened from the list and closed reports its outcome once', async () => {
   let payment = buildPayment({
     context: 'reservation',

@@ -11,7 +11,10 @@ interface BookingSteps {
 }
 
 export function useBookingSteps(initialStep: BookingStep): BookingSteps {
-  const [history, setHistory] = useState([initialStep]);
+  // The time step can clear the window, so going back from it must never reach the review.
+  const [history, setHistory] = useState<BookingStep[]>(
+    initialStep === 'review' ? ['time', 'review'] : [initialStep]
+  );
   return {
     step: history.at(-1) ?? initialStep,
     hasPreviousStep: history.length > 1,

@@ -40,7 +40,7 @@ export function useWindowSelection(
   );
   const startRange = getReservationStartRange(nowMs);
   const [window, setWindow] = useState(initialWindow);
-  const [selectedDayMs, setSelectedDayMs] = useState(window?.startMs ?? nowMs);
+  const [selectedDayMs, setSelectedDayMs] = useState(window?.startMs ?? 0);
   const [preferredDurationMs, setPreferredDurationMs] = useState(
     window ? window.endMs - window.startMs : DEFAULT_DURATION_MS
   );

@@ -49,7 +49,10 @@ export function CancellationDialog({ reservation, onClose }: Props): ReactNode {
   const amount = formatYen(priceYen);
   const isRefundLost = outcome === 'noRefund';
   return (
-    <Dialog title={t('reservations.cancel.title')} onClose={onClose}>
+    <Dialog
+      title={t('reservations.cancel.title')}
+      onClose={() => !cancellation.isPending && onClose()}
+    >
       <AppText color="textSecondary">
         {[
           formatter.localize(lotName, lotNameEn),
