@@ -8,6 +8,7 @@ export interface Job {
 
 export class JobScheduler {
   private readonly timers = new Map<Job, NodeJS.Timeout>();
+  private readonly scheduledRuns = new Map<Job, Promise<unknown>>();
   private isStopped = false;
 
   constructor(
@@ -24,10 +25,12 @@ export class JobScheduler {
     this.timers.forEach((timer) => clearTimeout(timer));
   }
 
-  /** Runs each job once, in order, and rejects with the first error. */
+  /** Finishes each job's due work, in order, and rejects with the first error. */
   async runAllJobs(): Promise<void> {
     for (const job of this.jobs) {
       await job.run(this.context);
+      // This run skips the work that a scheduled run has claimed.
+      await this.scheduledRuns.get(job);
     }
   }
 
@@ -36,10 +39,12 @@ export class JobScheduler {
       return;
     }
     const runAndReschedule = async (): Promise<void> => {
-      await this.context.backgroundTasks.track(
+      const run = this.context.backgroundTasks.track(
         job.run.name,
         job.run(this.context)
       );
+      this.scheduledRuns.set(job, run);
+      await run;
       this.scheduleJob(job, job.intervalMs);
     };
     this.timers.set(job, setTimeout(runAndReschedule, delayMs));
