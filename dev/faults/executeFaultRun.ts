@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@komadome/core';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Store } from '../../server/src/database/Store';
+import { OUTSTANDING_PAYMENT_FILTER } from '../../server/src/modules/payments/payments';
 import type { Deployment } from '../testing/startDeployment';
 import { createLot, createMember, createShop } from './createFixtures';
 import { FaultInjector, type FaultCounts } from './FaultInjector';
@@ -68,7 +69,7 @@ async function waitForRecovery(store: Store): Promise<void> {
   const timeoutSignal = AbortSignal.timeout(RECOVERY_TIMEOUT_MS);
   while (
     !timeoutSignal.aborted &&
-    (await store.payments.findOne({ reconcileAt: { ne: null } }))
+    (await store.payments.findOne(OUTSTANDING_PAYMENT_FILTER))
   ) {
     await delay(POLL_INTERVAL_MS);
   }

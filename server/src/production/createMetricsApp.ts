@@ -4,6 +4,7 @@ import type pg from 'pg';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { KomadomeServer } from '../createServer';
 import type { SmppSmsGateway } from '../integrations/sms/SmppSmsGateway';
+import { OUTSTANDING_PAYMENT_FILTER } from '../modules/payments/payments';
 
 /** An action is cancelled after 10 minutes, so no payment is normally unfinished for this long. */
 const OVERDUE_PAYMENT_AGE_MS = 15 * MINUTE_MS;
@@ -52,11 +53,11 @@ function registerGauges(
   addGauge(
     'payments_outstanding',
     'Payments with a charge or refund outstanding at the processor',
-    () => store.payments.count({ reconcileAt: { ne: null } })
+    () => store.payments.count(OUTSTANDING_PAYMENT_FILTER)
   );
   addGauge('payments_overdue', 'Payments unfinished for over 15 minutes', () =>
     store.payments.count({
-      reconcileAt: { ne: null },
+      ...OUTSTANDING_PAYMENT_FILTER,
       refundStatus: null,
       createdAt: { lt: addMilliseconds(clock.now(), -OVERDUE_PAYMENT_AGE_MS) },
     })

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isChargeOpen } from '../../../dev/server/fakeProcessor/FakeChargeLedger';
 import { CHARGE_OUTCOMES } from '../../../dev/testData';
+import { OUTSTANDING_PAYMENT_FILTER } from '../../src/modules/payments/payments';
 import { createTicketFixture } from '../support/createParkingFixture';
 import { expectRecordsToAgree } from '../support/expectRecordsToAgree';
 import { setUpPaymentServer } from '../support/setUpPaymentServer';
@@ -74,9 +75,9 @@ test('any concurrent operations on one stall end without a server error and with
         await server.advanceClock(60);
 
         expect(
-          await server.context.store.payments.findMany({
-            reconcileAt: { ne: null },
-          })
+          await server.context.store.payments.findMany(
+            OUTSTANDING_PAYMENT_FILTER
+          )
         ).toEqual([]);
         await expectRecordsToAgree(server);
       }

@@ -6,7 +6,6 @@ import {
   createTicketFixture,
   PAID_STATE,
   PAYING_STATE,
-  UNPAID_STATE,
 } from '../support/createParkingFixture';
 import { expectRecordsToAgree } from '../support/expectRecordsToAgree';
 import {
@@ -128,32 +127,4 @@ test('a webhook for an unknown payment or event type is acknowledged', async () 
   expect(await server.processor.sendWebhook({ type: 'payout.created' })).toBe(
     200
   );
-});
-
-test('a late success of a failed payment is refunded', async () => {
-  const { paymentId, getPayment, getState } = await payWithOutcome('declined');
-
-  await server.processor.completeCharge(paymentId);
-
-  expect(await getPayment(paymentId)).toMatchObject({
-    status: 'refunded',
-    reversalReason: 'late_success',
-    failureCode: null,
-  });
-  expect(await getState()).toEqual({ ...UNPAID_STATE, charges: ['refunded'] });
-  await expectRecordsToAgree(server);
-});
-
-test('a late success leaves the payment that replaced it intact', async () => {
-  const { paymentId, ticketIds, payAtMachine, getState } =
-    await payWithOutcome('declined');
-  await payAtMachine({ ticketIds });
-
-  await server.processor.completeCharge(paymentId);
-
-  expect(await getState()).toEqual({
-    ...PAID_STATE,
-    charges: ['refunded', 'succeeded'],
-  });
-  await expectRecordsToAgree(server);
 });

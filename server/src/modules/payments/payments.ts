@@ -12,6 +12,12 @@ import type { PaymentRow } from '../../database/tables';
 import { ApiError, requireFound } from '../../support/ApiError';
 import { computeHash, generateReadableCode } from '../../support/identifiers';
 
+/** Matches payments with a charge or refund outstanding at the processor. A failed one is only being rechecked. */
+export const OUTSTANDING_PAYMENT_FILTER: Where<PaymentRow> = {
+  reconcileAt: { ne: null },
+  status: { ne: 'failed' },
+};
+
 export function toPayment(payment: PaymentRow): Payment {
   return {
     ...payment,
@@ -117,7 +123,9 @@ export async function hasOutstandingProcessorWork(
   where: { userId: string; methodId?: string }
 ): Promise<boolean> {
   return (
-    (await tables.payments.findOne({ ...where, reconcileAt: { ne: null } })) !==
-    null
+    (await tables.payments.findOne({
+      ...where,
+      ...OUTSTANDING_PAYMENT_FILTER,
+    })) !== null
   );
 }

@@ -1,10 +1,20 @@
-import { addMilliseconds, SECOND_MS } from '@komadome/core';
-import type { Store } from '../../database/Store';
+import {
+  addMilliseconds,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '@komadome/core';
+import type { Store, Tables } from '../../database/Store';
 import { updateRow } from '../../database/Table';
 import type { PaymentRow } from '../../database/tables';
 
 const FIRST_DELAY_MS = 2 * SECOND_MS;
 const MAX_DELAY_MS = 60 * SECOND_MS;
+/** Ages of a failed payment at which its charge is queried for a late success, whose webhook can be lost. */
+const RECHECK_AGES_MS = [15 * MINUTE_MS, HOUR_MS, DAY_MS, 7 * DAY_MS];
+/** The first such query counts from the failure, so a payment that fails at any age gets one. */
+export const FIRST_RECHECK_DELAY_MS = MINUTE_MS;
 
 interface ReconcileSchedule {
   reconcileAt: Date;
@@ -34,6 +44,21 @@ function scheduleNextAttempt(
   return cancelAt && cancelAt > now && cancelAt < schedule.reconcileAt
     ? { ...schedule, reconcileAt: cancelAt }
     : schedule;
+}
+
+/** Ends the rechecks after the last of RECHECK_AGES_MS. Changes nothing once the payment is no longer failed. */
+export async function scheduleNextRecheck(
+  tables: Tables,
+  { id, createdAt }: PaymentRow,
+  now: Date
+): Promise<void> {
+  const reconcileAt = RECHECK_AGES_MS.map((ageMs) =>
+    addMilliseconds(createdAt, ageMs)
+  ).find((recheckAt) => recheckAt > now);
+  await tables.payments.update(
+    { id, status: 'failed' },
+    { reconcileAt: reconcileAt ?? null }
+  );
 }
 
 /** Returns due payments after moving their reconcileAt ahead, so that no other instance takes them and a crash loses none. */

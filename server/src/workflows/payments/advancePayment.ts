@@ -58,6 +58,17 @@ async function finishProcessorWork(
   return advanceRefund(context, settledPayment);
 }
 
+/** Applies the charge's state to a payment of any status. It never creates or cancels the charge. */
+export async function syncWithCharge(
+  context: ServerContext,
+  payment: PaymentRow
+): Promise<PaymentRow> {
+  const charge = await context.paymentProcessor.getCharge(payment.id);
+  return charge
+    ? advanceRefund(context, await settlePayment(context, payment, charge))
+    : payment;
+}
+
 /** Returns the result of operation, or the payment as it stands when operation fails or exceeds timeoutMs. */
 export async function waitForProcessor(
   context: ServerContext,

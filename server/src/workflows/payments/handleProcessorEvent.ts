@@ -2,20 +2,7 @@ import type { ProcessorEvent } from '../../integrations/processor/processorSchem
 import { revokeMethods } from '../../modules/paymentMethods/paymentMethods';
 import type { ServerContext } from '../../ServerContext';
 import { advanceRegistration } from '../paymentMethods/registerMethod';
-import { advanceRefund } from './advanceRefund';
-import { settlePayment } from './settlePayment';
-
-async function handleChargeUpdate(
-  context: ServerContext,
-  paymentId: string
-): Promise<void> {
-  const payment = await context.store.payments.findOne({ id: paymentId });
-  const charge =
-    payment && (await context.paymentProcessor.getCharge(paymentId));
-  if (payment && charge) {
-    await advanceRefund(context, await settlePayment(context, payment, charge));
-  }
-}
+import { syncWithCharge } from './advancePayment';
 
 /** An event only names what changed. The state is queried, so a duplicate, early or reordered event is harmless. */
 export async function handleProcessorEvent(
@@ -23,7 +10,12 @@ export async function handleProcessorEvent(
   event: ProcessorEvent
 ): Promise<void> {
   if (event.type === 'charge.updated') {
-    await handleChargeUpdate(context, event.paymentId);
+    const payment = await context.store.payments.findOne({
+      id: event.paymentId,
+    });
+    if (payment) {
+      await syncWithCharge(context, payment);
+    }
   } else if (event.type === 'method.revoked') {
     await revokeMethods(
       context.store,

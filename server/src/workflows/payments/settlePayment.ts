@@ -9,6 +9,7 @@ import type { Transaction } from '../../database/Store';
 import type { PaymentRow } from '../../database/tables';
 import type { ProcessorCharge } from '../../integrations/processor/processorSchemas';
 import { revokeMethods } from '../../modules/paymentMethods/paymentMethods';
+import { FIRST_RECHECK_DELAY_MS } from '../../modules/payments/reconcileSchedule';
 import { issueReceipt } from '../../modules/receipts/receipts';
 import {
   consumeTickets,
@@ -99,7 +100,7 @@ async function recordFailure(
     status: 'failed',
     failureCode,
     actionUrl: null,
-    reconcileAt: null,
+    reconcileAt: addMilliseconds(context.clock.now(), FIRST_RECHECK_DELAY_MS),
   });
 }
 
