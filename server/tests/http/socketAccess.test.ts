@@ -38,6 +38,13 @@ test.each([
     'a phone change on another device',
     async (user) => changePhone(await server.signIn(user.phone)),
   ],
+  [
+    "a sign-in by the number's next holder",
+    async (user) => {
+      await server.advanceClock(61 * 86_400);
+      await server.signIn(user.phone);
+    },
+  ],
 ])(
   "%s disconnects the token's socket for good",
   async (_action, revokeToken) => {

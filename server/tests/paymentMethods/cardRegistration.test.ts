@@ -92,13 +92,18 @@ test.each([
   [{ card: { expYear: 2026 } }, 'card_expiry_invalid'],
   [{ status: 'failed', failureCode: 'declined' }, 'registration_declined'],
 ])(
-  'refuses the registration %j with %s, and removes the card at the processor',
+  'refuses the registration %j with %s, and retries its removal at the processor',
   async (fields, code) => {
     const createRegistration = overrideRegistration(fields);
+    vi.spyOn(
+      server.context.paymentProcessor,
+      'removeMethod'
+    ).mockRejectedValueOnce(new Error('Status 503'));
 
     await expectCardRefused(TEST_CARDS.visa, { code });
 
-    await server.context.backgroundTasks.waitUntilIdle();
+    await server.advanceClock(30);
+    await server.advanceClock(30);
     const { method } = await createRegistration.mock.results[0].value;
     expect(server.processor.vault.methods.get(method.providerRef).state).toBe(
       'removed'

@@ -21,6 +21,7 @@ export interface MethodRegistrationRow {
   kind: MethodKind;
   status: MethodRegistration['status'];
   actionUrl: string | null;
+  /** On an unfinished registration, it refuses the method whatever the processor answers. */
   failureCode: ErrorCode | null;
   methodId: string | null;
   createdAt: Date;

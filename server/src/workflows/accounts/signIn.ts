@@ -1,14 +1,9 @@
-import {
-  DAY_MS,
-  type DeviceDetails,
-  type PhoneVerification,
-  type RouteResponse,
+import type {
+  DeviceDetails,
+  PhoneVerification,
+  RouteResponse,
 } from '@komadome/core';
-import {
-  createAuthSession,
-  isKnownInstallation,
-} from '../../modules/authSessions/authSessions';
-import { revokeMethods } from '../../modules/paymentMethods/paymentMethods';
+import { createAuthSession } from '../../modules/authSessions/authSessions';
 import { consumeSmsCode } from '../../modules/smsCodes/smsCodes';
 import {
   lockOrCreateUser,
@@ -17,10 +12,8 @@ import {
 } from '../../modules/users/users';
 import type { ServerContext } from '../../ServerContext';
 import type { UserCaller } from './authenticateCaller';
+import { mayBeReassigned, revokePreviousHolder } from './reassignedNumbers';
 import { revokeAuthSessions } from './revokeAuthSessions';
-
-/** Carriers reassign a number after as little as three months. */
-const PHONE_TRUST_PERIOD_MS = 60 * DAY_MS;
 
 export type SignInResult = RouteResponse<'verifySmsCode'>;
 
@@ -33,11 +26,13 @@ export function signInVerifiedPhone(
   const now = context.clock.now();
   return context.store.runTransaction(async (transaction) => {
     const user = await lockOrCreateUser(transaction, phone, now);
-    const mayBeReassigned =
-      now.getTime() - user.phoneVerifiedAt.getTime() > PHONE_TRUST_PERIOD_MS &&
-      !(await isKnownInstallation(transaction, user.id, device.installationId));
-    const revokedMethodCount = mayBeReassigned
-      ? await revokeMethods(transaction, { userId: user.id }, 'unknown_device')
+    const revokedMethodCount = (await mayBeReassigned(
+      transaction,
+      user,
+      device.installationId,
+      now
+    ))
+      ? await revokePreviousHolder(context, transaction, user.id)
       : 0;
     await revokeAuthSessions(context, transaction, {
       userId: user.id,

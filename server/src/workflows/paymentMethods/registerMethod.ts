@@ -8,7 +8,10 @@ import type {
   MethodRegistrationRow,
   PaymentMethodRow,
 } from '../../database/tables';
-import type { ProcessorRegistration } from '../../integrations/processor/processorSchemas';
+import type {
+  ProcessorCard,
+  ProcessorRegistration,
+} from '../../integrations/processor/processorSchemas';
 import {
   addMethod,
   findCapacityError,
@@ -26,21 +29,20 @@ function isFinished({ status }: MethodRegistrationRow): boolean {
 
 function buildMethod(
   { userId, kind }: MethodRegistrationRow,
-  { card, method }: ProcessorRegistration,
+  { method }: ProcessorRegistration,
+  card: ProcessorCard | null,
   now: Date
 ): PaymentMethodRow {
-  const cardDetails =
-    kind === 'card' ? requireFound(card, 'processor_unavailable') : null;
   return {
     ...requireFound(method, 'processor_unavailable'),
     id: generateId(),
     userId,
     kind,
-    brand: cardDetails && cardBrandSchema.parse(cardDetails.brand),
-    last4: cardDetails?.last4 ?? null,
-    expMonth: cardDetails?.expMonth ?? null,
-    expYear: cardDetails?.expYear ?? null,
-    funding: cardDetails && 'credit',
+    brand: card && cardBrandSchema.parse(card.brand),
+    last4: card?.last4 ?? null,
+    expMonth: card?.expMonth ?? null,
+    expYear: card?.expYear ?? null,
+    funding: card && 'credit',
     isDefault: false,
     status: 'active',
     revocationReason: null,
@@ -49,9 +51,9 @@ function buildMethod(
   };
 }
 
-/** Idempotent. A method that the processor stored but this server refuses is removed there. */
+/** Idempotent. A refused method is stored as deleted, so that removeDeletedMethods removes it at the processor. */
 function settleRegistration(
-  { store, clock, paymentProcessor, backgroundTasks }: ServerContext,
+  { store, clock }: ServerContext,
   { id, userId }: MethodRegistrationRow,
   outcome: ProcessorRegistration
 ): Promise<MethodRegistrationRow> {
@@ -69,17 +71,15 @@ function settleRegistration(
     }
     const failureCode = user.deletedAt
       ? 'registration_cancelled'
-      : (findRegistrationError(outcome, now) ??
+      : (registration.failureCode ??
+        findRegistrationError(outcome, now) ??
         (outcome.method && (await findCapacityError(transaction, userId))));
     if (failureCode) {
-      const providerRef = outcome.method?.providerRef;
-      if (providerRef) {
-        transaction.afterCommit(() =>
-          backgroundTasks.track(
-            'remove refused method',
-            paymentProcessor.removeMethod(providerRef)
-          )
-        );
+      if (outcome.method) {
+        await transaction.paymentMethods.insert({
+          ...buildMethod(registration, outcome, null, now),
+          deletedAt: now,
+        });
       }
       return updateRow(methodRegistrations, registration, {
         status: 'failed',
@@ -93,7 +93,11 @@ function settleRegistration(
         actionUrl: outcome.actionUrl,
       });
     }
-    const method = buildMethod(registration, outcome, now);
+    const card =
+      registration.kind === 'card'
+        ? requireFound(outcome.card, 'processor_unavailable')
+        : null;
+    const method = buildMethod(registration, outcome, card, now);
     await addMethod(transaction, method, now);
     return updateRow(methodRegistrations, registration, {
       status: 'succeeded',
