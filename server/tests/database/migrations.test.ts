@@ -29,6 +29,32 @@ describe('an empty database', () => {
   });
 });
 
+describe('a database with cash reports', () => {
+  const database = setUpEmptyDatabase();
+
+  test("0009 gives each report its parking session's amount", async () => {
+    const { pool } = database;
+    await pool.query(Object.values(MIGRATIONS).slice(0, 8).join(''));
+    await pool.query(`
+      insert into lots (id, name, type, lat, lng, has_machine_events, app_payable, reservable, reservable_stall_nos,
+        fee_rules, earns_points, ticket_offers, version, updated_at)
+      values ('lot', 'Lot', 'hourly', 0, 0, true, true, false, '[]', '[]', true, '[]', 1, now());
+      insert into parking_sessions
+      select gen_random_uuid(), gen_random_uuid(), 'lot', stall_no, now(), now(), null, now() + '15 minutes', 'paid',
+        stall_no * 220, '[]', 0
+      from generate_series(1, 2) as stall_no;
+      insert into machine_events
+      values ('lot', 'a', 'cash', '1', now()), ('lot', 'b', 'cash', '2', now()), ('lot', 'c', 'entry', '2', now())`);
+
+    await pool.query(MIGRATIONS['0009_cash_amounts']);
+
+    const { rows } = await pool.query(
+      'select gross_yen from machine_events order by event_id'
+    );
+    expect(rows.map((row) => row.gross_yen)).toEqual([220, 440, null]);
+  });
+});
+
 describe('the in-memory store', () => {
   const database = setUpEmptyDatabase();
 

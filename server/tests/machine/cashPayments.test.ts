@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import {
   createParkingFixture,
   createTicketFixture,
+  listTicketStatuses,
 } from '../support/createParkingFixture';
 import { expectRecordsToAgree } from '../support/expectRecordsToAgree';
 import {
@@ -144,4 +145,90 @@ test('a second cash payment after the exit deadline pays the follow-on session',
   await server.advanceClock(20 * 60);
   expect((await getCurrentSession()).feeYen).toBe(1320 - 880 - 220);
   await expectRecordsToAgree(server);
+});
+
+test('a voided follow-on session keeps the cash that paid it, and its report can be repeated', async () => {
+  const { user, lot, payFromPhone, payInCash, getCurrentSession } =
+    await createParkingFixture(server);
+  await payFromPhone();
+  await server.advanceClock(30 * 60);
+  const { id } = await getCurrentSession();
+  const cashPayment = { sessionId: id, eventId: 'cash-1', grossYen: 440 };
+  await payInCash(cashPayment);
+
+  await server.removeCar(lot, { minutesAgo: 25 });
+
+  const followOn = await user.call('getSession', { params: { id } });
+  expect(followOn).toMatchObject({
+    status: 'paid',
+    feeYen: 440,
+    endedAt: server.getTimestamp(25),
+  });
+  expect(await payInCash(cashPayment)).toEqual(followOn);
+  expect(await getCurrentSession()).toBeUndefined();
+  await expectRecordsToAgree(server);
+});
+
+test.each([
+  [['first', 'second', 'exit']],
+  [['first', 'exit', 'second']],
+  [['second', 'first', 'exit']],
+  [['exit', 'second', 'first']],
+])(
+  'both cash payments of one stay are recorded once when the events arrive as %j',
+  async (eventIds) => {
+    const { lot, payInCash } = await createParkingFixture(server);
+    const reporters = {
+      first: (eventId) =>
+        payInCash({
+          eventId,
+          grossYen: 880,
+          occurredAt: server.getTimestamp(30),
+        }),
+      second: (eventId) =>
+        payInCash({
+          eventId,
+          grossYen: 220,
+          occurredAt: server.getTimestamp(1),
+        }),
+      exit: () => server.removeCar(lot),
+    };
+
+    for (const eventId of [...eventIds, ...eventIds]) {
+      await reporters[eventId](eventId);
+    }
+
+    expect(
+      await server.context.store.parkingSessions.sum('feeYen', {
+        lotId: lot.id,
+        status: 'paid',
+      })
+    ).toBe(1100);
+    await expectRecordsToAgree(server);
+  }
+);
+
+test('an earlier cash payment that is reported last is credited, and leaves the exit deadline', async () => {
+  const { payInCash, getCurrentSession } = await createParkingFixture(server);
+  const { exitDeadline } = await payInCash({ grossYen: 220 });
+
+  expect(
+    await payInCash({ grossYen: 880, occurredAt: server.getTimestamp(30) })
+  ).toMatchObject({ feeYen: 1100, exitDeadline });
+
+  await server.advanceClock(20 * 60);
+  expect((await getCurrentSession()).feeYen).toBe(1320 - 880 - 220);
+});
+
+test('a ticket that was used with cash stays used when its other payment is cancelled', async () => {
+  const { user, ticket, ticketIds, payFromPhone, cancelPayment } =
+    await createTicketFixture(server);
+  const otherStay = await createParkingFixture(server);
+  server.processor.scriptedChargeOutcomes.push('requires_action');
+  const { id } = await payFromPhone({ ticketIds });
+
+  await otherStay.payInCash({ ticketCodes: [ticket.ticketCode] });
+  await cancelPayment(id);
+
+  expect(await listTicketStatuses(user)).toEqual(['used']);
 });

@@ -58,9 +58,9 @@ export async function createParkingFixture(
       server.payQuote(user, await quoteFromPhone(), fields),
     payAtMachine: async ({ methodId, ticketIds, ...options } = {}) =>
       scanToken(await issuePayToken(user, { methodId, ticketIds }), options),
-    payInCash: (fields = {}) =>
+    payInCash: ({ sessionId = session.id, ...fields } = {}) =>
       lot.call('recordCashPayment', {
-        params: { id: session.id },
+        params: { id: sessionId },
         body: {
           eventId: randomUUID(),
           occurredAt: server.getTimestamp(),

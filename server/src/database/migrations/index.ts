@@ -6,6 +6,7 @@ import membership from './0005_membership';
 import gazetteer from './0006_gazetteer';
 import socketAdapter from './0007_socket_adapter';
 import paymentStatusIndex from './0008_payment_status_index';
+import cashAmounts from './0009_cash_amounts';
 
 /** SQL by migration name. Released migrations are never edited: add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0006_gazetteer': gazetteer,
   '0007_socket_adapter': socketAdapter,
   '0008_payment_status_index': paymentStatusIndex,
+  '0009_cash_amounts': cashAmounts,
 };

@@ -41,6 +41,8 @@ export interface MachineEventRow {
   kind: 'entry' | 'exit' | 'cash';
   stallNo: string;
   occurredAt: Date;
+  /** Only for cash. */
+  grossYen?: number | null;
 }
 
 export interface ReservationRow {

@@ -77,23 +77,16 @@ export async function getUsableTickets(
   return [...chosenTickets, ...readTickets];
 }
 
-/** Locks in id order, so that payments with overlapping tickets cannot deadlock. Returns the rows as they were. */
-async function updateUnusedTickets(
+/** Locks in id order, so that transactions with overlapping tickets cannot deadlock. Returns the rows as they were. */
+async function updateTickets(
   transaction: Transaction,
-  ticketCodes: string[],
+  where: Where<TicketRow>,
   changes: Partial<TicketRow>
 ): Promise<TicketRow[]> {
-  if (ticketCodes.length === 0) {
-    return [];
-  }
-  const tickets = await transaction.tickets.findMany(
-    { ticketCode: { in: ticketCodes }, status: 'unused' },
-    { orderBy: ['id'], lock: 'wait' }
-  );
-  await transaction.tickets.update(
-    { id: { in: tickets.map(({ id }) => id) } },
-    changes
-  );
+  const [tickets] = await Promise.all([
+    transaction.tickets.findMany(where, { orderBy: ['id'], lock: 'wait' }),
+    transaction.tickets.update(where, changes),
+  ]);
   return tickets;
 }
 
@@ -103,9 +96,12 @@ export async function applyTickets(
   tickets: TicketRow[],
   payment: PaymentRow
 ): Promise<void> {
-  const appliedTickets = await updateUnusedTickets(
+  if (tickets.length === 0) {
+    return;
+  }
+  const appliedTickets = await updateTickets(
     transaction,
-    tickets.map(({ ticketCode }) => ticketCode),
+    { id: { in: tickets.map(({ id }) => id) }, status: 'unused' },
     { status: 'applied', paymentId: payment.id }
   );
   if (appliedTickets.length !== tickets.length) {
@@ -120,7 +116,7 @@ async function updatePaymentTickets(
   changes: Partial<TicketRow>
 ): Promise<void> {
   if (payment.ticketCount > 0) {
-    await transaction.tickets.update({ paymentId: payment.id }, changes);
+    await updateTickets(transaction, { paymentId: payment.id }, changes);
   }
 }
 
@@ -141,10 +137,17 @@ export function restoreTickets(
   });
 }
 
-/** The machine has already honoured these codes, so a code that is not unused is skipped instead of refused. */
+/**
+ * The machine has already honoured these codes, so none is refused. A ticket that another payment holds is
+ * taken from it, so that its failure or refund does not restore the ticket.
+ */
 export async function consumeTicketCodes(
   transaction: Transaction,
   ticketCodes: string[]
 ): Promise<void> {
-  await updateUnusedTickets(transaction, ticketCodes, { status: 'used' });
+  await updateTickets(
+    transaction,
+    { ticketCode: { in: ticketCodes } },
+    { status: 'used', paymentId: null }
+  );
 }

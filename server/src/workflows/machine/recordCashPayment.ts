@@ -1,4 +1,8 @@
-import type { CashPayment } from '@komadome/core';
+import {
+  EXIT_DEADLINE_MINUTES,
+  MINUTE_MS,
+  type CashPayment,
+} from '@komadome/core';
 import type { Transaction } from '../../database/Store';
 import type { ParkingSessionRow } from '../../database/tables';
 import { recordMachineEvent } from '../../modules/machineEvents/machineEvents';
@@ -7,7 +11,6 @@ import {
   lockLaterSessionsOfStay,
   lockSession,
 } from '../../modules/parkingSessions/parkingSessions';
-import { findEffectivePayment } from '../../modules/payments/payments';
 import { consumeTicketCodes } from '../../modules/tickets/ticketUsage';
 import type { ServerContext } from '../../ServerContext';
 import { ApiError, requireFound } from '../../support/ApiError';
@@ -16,6 +19,7 @@ import { updateSession } from '../parking/updateSession';
 import { reverseSessionPayment } from '../payments/reversePayment';
 
 type SessionKey = Pick<ParkingSessionRow, 'id' | 'lotId'>;
+type CashTotal = Pick<ParkingSessionRow, 'feeYen' | 'exitDeadline'>;
 
 /**
  * A machine that was offline reports cash against the session that it knows, which follow-on sessions may have
@@ -61,6 +65,19 @@ async function openOverdueFollowOn(
   }
 }
 
+/** The report of an overstay finds no follow-on session when it arrives before the first payment's, or after the exit. */
+function addCash(recorded: CashTotal, reported: CashTotal): CashTotal {
+  const intervalMs =
+    Number(reported.exitDeadline) - Number(recorded.exitDeadline);
+  if (Math.abs(intervalMs) <= EXIT_DEADLINE_MINUTES * MINUTE_MS) {
+    throw new ApiError('session_already_paid');
+  }
+  return {
+    feeYen: recorded.feeYen + reported.feeYen,
+    exitDeadline: (intervalMs > 0 ? reported : recorded).exitDeadline,
+  };
+}
+
 /** The cash is already in the machine, so it wins: an app payment for the same time is cancelled or refunded. */
 export async function recordCashPayment(
   context: ServerContext,
@@ -78,30 +95,32 @@ export async function recordCashPayment(
     const { lotId, stallNo } = session;
     const isNew = await recordMachineEvent(
       transaction,
-      { lotId, eventId, kind: 'cash', stallNo, occurredAt },
+      { lotId, eventId, kind: 'cash', stallNo, occurredAt, grossYen },
       context.clock.now()
     );
     if (!isNew) {
-      if (session.status === 'paid' && session.feeYen !== grossYen) {
-        throw new ApiError('event_id_conflict');
-      }
       return session;
     }
-    if (
-      session.status === 'paid' &&
-      !(await findEffectivePayment(transaction, session.id))
-    ) {
-      throw new ApiError('session_already_paid');
-    }
-    for (const { id } of [...earlierSessions, session]) {
+    for (const { id } of earlierSessions) {
       await reverseSessionPayment(context, transaction, id, 'paid_in_cash');
     }
+    const appPayment = await reverseSessionPayment(
+      context,
+      transaction,
+      session.id,
+      'paid_in_cash'
+    );
     await consumeTicketCodes(transaction, ticketCodes);
-    return updateSession(context, transaction, session, {
-      status: 'paid',
+    const cash = {
       feeYen: grossYen,
-      feeLineItems: [],
       exitDeadline: calculateExitDeadline(occurredAt),
+    };
+    return updateSession(context, transaction, session, {
+      ...(session.status === 'paid' && !appPayment
+        ? addCash(session, cash)
+        : cash),
+      status: 'paid',
+      feeLineItems: [],
     });
   });
 }

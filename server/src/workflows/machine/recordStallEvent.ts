@@ -17,6 +17,28 @@ import { publishSession, updateSession } from '../parking/updateSession';
 import { reverseSessionPayment } from '../payments/reversePayment';
 import { updateStallReservations } from '../reservations/updateAttendance';
 
+/** An app payment is refunded. The server cannot return cash, so a session that cash paid keeps its status and amount. */
+async function voidFollowOnSession(
+  context: ServerContext,
+  transaction: Transaction,
+  session: ParkingSessionRow,
+  endedAt: Date
+): Promise<void> {
+  const appPayment = await reverseSessionPayment(
+    context,
+    transaction,
+    session.id,
+    'session_voided'
+  );
+  const isPaidInCash = session.status === 'paid' && !appPayment;
+  await updateSession(context, transaction, session, {
+    // startedAt moves back too, so that a voided session never sorts after the next car's.
+    startedAt: endedAt,
+    endedAt,
+    ...(!isPaidInCash && { status: 'expired', exitDeadline: null }),
+  });
+}
+
 /** Ends session at endedAt, unless it ended earlier, and voids the follow-on sessions that the car never stayed for. */
 async function endStay(
   context: ServerContext,
@@ -28,21 +50,7 @@ async function endStay(
     return session;
   }
   for (const followOn of await lockLaterSessionsOfStay(transaction, session)) {
-    await reverseSessionPayment(
-      context,
-      transaction,
-      followOn.id,
-      'session_voided'
-    );
-    // startedAt moves back too, so that a voided session never sorts after the next car's.
-    await updateSession(context, transaction, followOn, {
-      status: 'expired',
-      startedAt: endedAt,
-      endedAt,
-      exitDeadline: null,
-      feeYen: 0,
-      feeLineItems: [],
-    });
+    await voidFollowOnSession(context, transaction, followOn, endedAt);
   }
   const isUnpaid = session.status === 'open' || session.status === 'quoted';
   return updateSession(context, transaction, session, {
