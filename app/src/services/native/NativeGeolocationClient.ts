@@ -26,6 +26,7 @@ const WATCH_OPTIONS = {
 export class NativeGeolocationClient implements GeolocationClient {
   watchPosition(listener: (position: Position | null) => void): () => void {
     let isAwaitingFirstPosition = true;
+    let stopWatch: () => void;
 
     function reportPosition({ coords }: GeoPosition): void {
       isAwaitingFirstPosition = false;
@@ -36,16 +37,29 @@ export class NativeGeolocationClient implements GeolocationClient {
       });
     }
 
-    const watchId = Geolocation.watchPosition(
-      reportPosition,
-      () => {
+    function startWatch(): void {
+      const watchId = Geolocation.watchPosition(
+        reportPosition,
+        handleWatchError,
+        WATCH_OPTIONS
+      );
+      stopWatch = () => Geolocation.clearWatch(watchId);
+    }
+
+    function handleWatchError(): void {
+      if (Platform.OS === 'android') {
+        // A watch that starts while location is off never recovers, and Quick Settings does not pause the app.
+        stopWatch();
+        const timer = setTimeout(startWatch, WATCH_OPTIONS.interval);
+        stopWatch = () => clearTimeout(timer);
+        listener(null);
+      } else if (isAwaitingFirstPosition) {
         // iOS also reports a momentary loss of signal as an error, and keeps trying.
-        if (isAwaitingFirstPosition || Platform.OS === 'android') {
-          listener(null);
-        }
-      },
-      WATCH_OPTIONS
-    );
+        listener(null);
+      }
+    }
+
+    startWatch();
     // Watches share one native stream, which has no timeout and does not repeat its last position.
     Geolocation.getCurrentPosition(
       (position) => isAwaitingFirstPosition && reportPosition(position),
@@ -55,7 +69,7 @@ export class NativeGeolocationClient implements GeolocationClient {
 
     return () => {
       isAwaitingFirstPosition = false;
-      Geolocation.clearWatch(watchId);
+      stopWatch();
     };
   }
 }
