@@ -7,19 +7,13 @@ import { NativeWebPageView } from './NativeWebPageView';
 
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 
-function renderPage() {
+function renderPage(source = { html: '', baseUrl: 'https://app.example' }) {
   const props = {
     ref: createRef(),
     shouldLoadUrl: (url) => url.startsWith('https://allowed.example'),
     onLoadError: jest.fn(),
   };
-  render(
-    <NativeWebPageView
-      source={{ html: '', baseUrl: 'https://app.example' }}
-      label="Map"
-      {...props}
-    />
-  );
+  render(<NativeWebPageView source={source} label="Map" {...props} />);
   const [webViewProps] = jest.mocked(WebView).mock.lastCall;
   const window = { dispatchEvent: jest.fn(), location: { assign: jest.fn() } };
   webViewProps.ref.current = {
@@ -73,4 +67,10 @@ test('a 5xx response is a load error, and a 4xx page is shown', () => {
   expect(onLoadError).not.toHaveBeenCalled();
   webViewProps.onHttpError({ nativeEvent: { statusCode: 503 } });
   expect(onLoadError).toHaveBeenCalledTimes(1);
+});
+
+test("the system's text scale applies to a remote page but not to the map page", () => {
+  const remotePage = renderPage({ uri: 'https://allowed.example/' });
+  expect(remotePage.webViewProps.textZoom).toBeUndefined();
+  expect(renderPage().webViewProps.textZoom).toBe(100);
 });

@@ -82,6 +82,8 @@ export function NativeWebPageView({
       }
       onContentProcessDidTerminate={() => onLoadError()}
       onRenderProcessGone={() => onLoadError()}
+      // Android applies the system's text scale, which would overflow the map page's fixed-size pins.
+      textZoom={'html' in source ? 100 : undefined}
       allowsLinkPreview={false}
       startInLoadingState
       renderLoading={renderLoadingIndicator}
