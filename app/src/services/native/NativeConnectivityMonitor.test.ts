@@ -28,3 +28,10 @@ test('reads the network state again on resume', () => {
   emitAppState('active');
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
+
+test("turns off the library's requests to its reachability URL", () => {
+  new NativeConnectivityMonitor().subscribe(jest.fn());
+  const [{ reachabilityShouldRun }] = jest.mocked(NetInfo.configure).mock
+    .lastCall;
+  expect(reachabilityShouldRun()).toBe(false);
+});
