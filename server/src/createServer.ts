@@ -51,7 +51,15 @@ async function registerMiddleware(
     });
   }
   if (config.requestsPerMinutePerIpAddress !== null) {
-    await app.register(rateLimit, { global: false });
+    await app.register(rateLimit, {
+      global: false,
+      // Only a refusal reports the limit.
+      addHeadersOnExceeding: {
+        'x-ratelimit-limit': false,
+        'x-ratelimit-remaining': false,
+        'x-ratelimit-reset': false,
+      },
+    });
     // An application-level hook runs before each route's authentication, so failed attempts count too.
     app.addHook(
       'onRequest',

@@ -25,14 +25,22 @@ export interface FindOptions<Row> {
   lock?: 'wait' | 'skipLocked';
 }
 
+export interface ProjectionOptions<Row, Column> extends FindOptions<Row> {
+  /** The columns to read; all by default. */
+  columns?: readonly Column[];
+}
+
 /** The repository of one table. It only reads and writes; every rule is in a module or workflow. */
 export interface Table<Row> {
   findOne(where: Where<Row>, options?: FindOptions<Row>): Promise<Row | null>;
+  findOne<Column extends ColumnName<Row>>(
+    where: Where<Row>,
+    options: ProjectionOptions<Row, Column>
+  ): Promise<Pick<Row, Column> | null>;
   findMany(where: Where<Row>, options?: FindOptions<Row>): Promise<Row[]>;
-  /** Reads only columns. */
   findMany<Column extends ColumnName<Row>>(
     where: Where<Row>,
-    options: FindOptions<Row> & { columns: readonly Column[] }
+    options: ProjectionOptions<Row, Column>
   ): Promise<Pick<Row, Column>[]>;
   count(where: Where<Row>): Promise<number>;
   sum(column: ColumnName<Row>, where: Where<Row>): Promise<number>;

@@ -12,11 +12,18 @@ interface Batch<Row> {
  * Returns a function that finds a row by keyColumn, which must be unique. The lookups of one turn of the event loop
  * share a query. Nothing is cached: the query starts after every one of them, so it sees each earlier commit.
  */
-export function createBatchedLookup<Name extends TableName>(
+export function createBatchedLookup<
+  Name extends TableName,
+  Column extends ColumnName<RowTypes[Name]> = ColumnName<RowTypes[Name]>,
+>(
   tableName: Name,
-  keyColumn: ColumnName<RowTypes[Name]>
-): (tables: Tables, key: string) => Promise<RowTypes[Name] | null> {
-  type Row = RowTypes[Name];
+  keyColumn: NoInfer<Column>,
+  columns?: readonly Column[]
+): (
+  tables: Tables,
+  key: string
+) => Promise<Pick<RowTypes[Name], Column> | null> {
+  type Row = Pick<RowTypes[Name], Column>;
   const openBatches = new WeakMap<Tables, Batch<Row>>();
 
   async function readBatch(
@@ -25,9 +32,10 @@ export function createBatchedLookup<Name extends TableName>(
   ): Promise<Map<unknown, Row>> {
     await setImmediate();
     openBatches.delete(tables);
-    const rows = await tables[tableName].findMany({
-      [keyColumn]: matchAny([...keys]),
-    } as Where<Row>);
+    const rows = await tables[tableName].findMany(
+      { [keyColumn]: matchAny([...keys]) } as Where<RowTypes[Name]>,
+      { columns }
+    );
     return new Map(rows.map((row) => [row[keyColumn], row]));
   }
 

@@ -10,7 +10,7 @@ export function generateId(): string {
 
 /** Maps each byte to one Crockford base32 character, keeping 5 of its bits. */
 export function toReadableCode(bytes: Uint8Array): string {
-  return Array.from(bytes, (byte) => CROCKFORD_ALPHABET[byte % 32]).join('');
+  return bytes.reduce((code, byte) => code + CROCKFORD_ALPHABET[byte % 32], '');
 }
 
 export function generateReadableCode(length: number): string {

@@ -1,6 +1,7 @@
 import {
   listConditions,
   type FindOptions,
+  type ProjectionOptions,
   type Table,
   type Where,
 } from '../Table';
@@ -127,7 +128,7 @@ export class PostgresTable implements Table<Row> {
       direction,
       startAfter,
       lock,
-    }: FindOptions<Row> & { columns?: readonly string[] },
+    }: ProjectionOptions<Row, string>,
     limit: number | undefined
   ): Promise<StatementResult> {
     const parameters = new ParameterList();

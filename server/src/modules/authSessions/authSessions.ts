@@ -13,7 +13,13 @@ const BEARER_TOKEN_PREFIX = 'kmu_';
 /** An auth session expires after this long without use. */
 const IDLE_TTL_MS = 180 * DAY_MS;
 
-const findByTokenHash = createBatchedLookup('authSessions', 'tokenHash');
+const findByTokenHash = createBatchedLookup('authSessions', 'tokenHash', [
+  'tokenHash',
+  'id',
+  'userId',
+  'tier',
+  'expiresAt',
+]);
 
 export function isUserBearerToken(credential: string): boolean {
   return credential.startsWith(BEARER_TOKEN_PREFIX);
@@ -60,7 +66,7 @@ export async function findAuthSession(
   tables: Tables,
   token: string,
   now: Date
-): Promise<AuthSessionRow | null> {
+): ReturnType<typeof findByTokenHash> {
   const authSession = await findByTokenHash(tables, computeHash(token));
   if (!authSession || authSession.expiresAt <= now) {
     return null;

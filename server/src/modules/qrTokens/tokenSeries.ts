@@ -8,7 +8,13 @@ import { generateId, generateSecret } from '../../support/identifiers';
 
 export type SeriesKey = Pick<TokenSeriesRow, 'id' | 'userId'>;
 
-const findById = createBatchedLookup('tokenSeries', 'id');
+const findStateById = createBatchedLookup('tokenSeries', 'id', [
+  'id',
+  'userId',
+  'paymentId',
+  'lastRejection',
+  'endedAt',
+]);
 
 export function findSeriesError(series: TokenSeriesRow): ErrorCode | null {
   if (series.paymentId) {
@@ -21,7 +27,15 @@ export async function getSeries(
   tables: Tables,
   key: SeriesKey
 ): Promise<TokenSeriesRow> {
-  const series = await findById(tables, key.id);
+  return requireFound(await tables.tokenSeries.findOne(key));
+}
+
+/** Reads what a poll reports. Concurrent calls share a query. */
+export async function getSeriesState(
+  tables: Tables,
+  key: SeriesKey
+): Promise<Pick<TokenSeriesRow, 'paymentId' | 'lastRejection' | 'endedAt'>> {
+  const series = await findStateById(tables, key.id);
   return requireFound(series?.userId === key.userId ? series : null);
 }
 

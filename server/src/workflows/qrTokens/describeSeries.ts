@@ -1,13 +1,19 @@
 import type { TokenSeries } from '@komadome/core';
 import { describePayment, getPayment } from '../../modules/payments/payments';
-import { getSeries, type SeriesKey } from '../../modules/qrTokens/tokenSeries';
+import {
+  getSeriesState,
+  type SeriesKey,
+} from '../../modules/qrTokens/tokenSeries';
 import type { ServerContext } from '../../ServerContext';
 
 export async function describeSeries(
   { store, clock }: ServerContext,
   key: SeriesKey
 ): Promise<TokenSeries> {
-  const { paymentId, lastRejection, endedAt } = await getSeries(store, key);
+  const { paymentId, lastRejection, endedAt } = await getSeriesState(
+    store,
+    key
+  );
   return {
     payment: paymentId
       ? describePayment(await getPayment(store, { id: paymentId }), clock.now())
