@@ -6,9 +6,11 @@ import {
 } from '@komadome/core';
 import type { Command } from 'commander';
 import { z } from 'zod';
+import { systemClock } from '../support/Clock';
 import { compareDailyPayments } from '../workflows/operator/compareDailyPayments';
+import { advanceRefund } from '../workflows/payments/advanceRefund';
+import { startRefund } from '../workflows/payments/refundPayment';
 import { formatCsvHeader, formatCsvRow } from './paymentCsv';
-import { refundAsOperator } from './refundAsOperator';
 import { withEvents, withStoreAndProcessor } from './resources';
 import { createArgumentParser, printLine } from './terminal';
 import { writeOutputFile } from './writeOutputFile';
@@ -44,9 +46,18 @@ async function runRefundCommand(
       if (!payment) {
         throw new Error(`No payment matches ${Object.values(paymentKey)[0]}`);
       }
-      return withEvents((events) =>
-        refundAsOperator({ ...resources, events }, payment.id)
-      );
+      return withEvents(async (events) => {
+        const context = { ...resources, events, clock: systemClock };
+        return advanceRefund(
+          context,
+          await startRefund(context, { id: payment.id }, 'operator')
+        ).catch((cause: unknown) => {
+          throw new Error(
+            'The refund is recorded but not confirmed. The running server retries it.',
+            { cause }
+          );
+        });
+      });
     });
   const description = `${formatYen(netYen)} for receipt ${receiptNo} (${purchase.payeeName})`;
   if (refundStatus === 'failed') {

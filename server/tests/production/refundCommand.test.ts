@@ -88,6 +88,7 @@ test('leaves the refund to the server when the processor refuses the request', a
   });
 
   expectFailure(result, 'status 401');
+  expect(result.stderr).toContain('The running server retries it.');
   await waitUntil(() =>
     expect(listRefunds(payment)).toMatchObject([{ status: 'succeeded' }])
   );
