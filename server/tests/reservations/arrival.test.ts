@@ -1,4 +1,5 @@
-import { beforeEach, expect, test } from 'vitest';
+import pg from 'pg';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { advanceClockTo, createBooking } from '../support/reservationScenarios';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -89,4 +90,32 @@ test('a late exit event shows that the previous car did not use the booking', as
   await server.removeCar(booking.lot, { stallNo: '1', minutesAgo: 10 });
 
   expect(await getStatus()).toBe('booked');
+});
+
+test('a late entry event also corrects a noShow that commits during it', async () => {
+  await advanceToMinute(59);
+  await server.clock.advance(60_000);
+  const jobClient = new pg.Client(server.databaseUrl);
+  await jobClient.connect();
+  onTestFinished(() => jobClient.end());
+  await jobClient.query('begin');
+  await jobClient.query(
+    "update reservations set status = 'noShow' where id = $1",
+    [booking.reservation.id]
+  );
+
+  const entry = parkCar({ minutesAgo: 1 });
+  await vi.waitUntil(
+    async () =>
+      (
+        await jobClient.query(
+          'select from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid))'
+        )
+      ).rowCount,
+    60_000
+  );
+  await jobClient.query('commit');
+  await entry;
+
+  expect(await getStatus()).toBe('used');
 });

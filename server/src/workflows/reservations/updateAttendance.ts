@@ -1,4 +1,4 @@
-import type { Tables } from '../../database/Store';
+import type { Tables, Transaction } from '../../database/Store';
 import type { MachineEventRow, ReservationRow } from '../../database/tables';
 import { wasStallOccupied } from '../../modules/parkingSessions/parkingSessions';
 import type { ServerContext } from '../../ServerContext';
@@ -25,19 +25,22 @@ async function updateAttendance(
 /** Re-evaluates the started reservations that an entry or exit can affect, so a late event corrects a noShow. */
 export async function updateStallReservations(
   { clock }: ServerContext,
-  tables: Tables,
+  transaction: Transaction,
   { lotId, stallNo, occurredAt }: MachineEventRow
 ): Promise<void> {
   const now = clock.now();
   await updateAttendance(
-    tables,
-    await tables.reservations.findMany({
-      lotId,
-      stallNo,
-      status: { ne: 'cancelled' },
-      startAt: { lte: now },
-      endAt: { gt: occurredAt },
-    }),
+    transaction,
+    await transaction.reservations.findMany(
+      {
+        lotId,
+        stallNo,
+        status: { ne: 'cancelled' },
+        startAt: { lte: now },
+        endAt: { gt: occurredAt },
+      },
+      { orderBy: ['id'], lock: 'wait' }
+    ),
     now
   );
 }
