@@ -5,7 +5,7 @@ import {
   toIsoTimestamp,
   toTokyoDate,
 } from '@komadome/core';
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { createApiCaller, requestJson } from '../createApiCaller';
 import { DEV_ADMIN_API_KEY, TEST_CARDS } from '../testData';
 
@@ -23,8 +23,12 @@ export const TEST_FEE_RULE = {
   unitYen: 220,
 };
 
+let lastSubscriberNo = 20_000_000;
+
+/** Never repeats a number within the process. */
 export function generatePhone() {
-  return `+8170${randomInt(10_000_000, 100_000_000)}`;
+  lastSubscriberNo += 1;
+  return `+8170${lastSubscriberNo}`;
 }
 
 /** Submits a decision (approve, reject or cancel) on the fake processor's 3-D Secure or wallet page. */

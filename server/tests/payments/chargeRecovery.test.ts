@@ -125,7 +125,7 @@ describe('an unknown outcome', () => {
 });
 
 describe('a processor that is slower than processorWaitMs', () => {
-  const server = setUpPaymentServer({ processorWaitMs: 1 });
+  const server = setUpPaymentServer({ config: { processorWaitMs: 1 } });
 
   test.each([0, 60])(
     'gets a pending answer and charges once when it responds %i s later',
