@@ -1,7 +1,7 @@
 import { removeSeparators } from '../text';
 
 /** 060, 070, 080 and 090 numbers. 0800 is the toll-free range. */
-const MOBILE_NUMBER_PATTERN = /^(?:\+810?|0)((?!800)[6-9]0\d{8})$/;
+const MOBILE_NUMBER_PATTERN = /^(?:\+?810?|0)((?!800)[6-9]0\d{8})$/;
 
 /** Returns the E.164 form of a Japanese mobile number, or null for any other input. */
 export function parseMobileNumber(input: string): string | null {

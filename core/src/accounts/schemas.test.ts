@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import {
+  deviceDetailsSchema,
   isBirthDateInPast,
   profileChangesSchema,
   verificationCodeSchema,
@@ -26,6 +27,7 @@ test.each([
   [{ birthDate: '04/01/1990' }, 'invalid_birth_date'],
   [{ birthDate: '0990-04-01' }, 'invalid_birth_date'],
   [{ email: 'taro@' }, 'invalid_email'],
+  [{ email: 'taro.@example.com' }, 'invalid_email'],
   [{ email: `${'a'.repeat(250)}@example.com` }, 'invalid_email'],
   [{ name: ' 　' }, 'text_required'],
   [{ name: 'a\u0000b' }, 'text_invalid_characters'],
@@ -57,3 +59,19 @@ test('a birth date is in the past from midnight in Tokyo', () => {
   expect(isBirthDateInPast('2027-01-31', '2027-01-31T14:59:59Z')).toBe(false);
   expect(isBirthDateInPast('2027-01-31', '2027-01-31T15:00:00Z')).toBe(true);
 });
+
+test.each(['taro.@docomo.ne.jp', 'ta..ro@ezweb.ne.jp'])(
+  'accepts the carrier address %s',
+  (email) => {
+    expect(profileChangesSchema.parse({ email })).toEqual({ email });
+  }
+);
+
+test.each([null, '', 'a\u0000', 'a'.repeat(101)])(
+  'drops the device model %j and keeps the other details',
+  (model) => {
+    const device = { installationId: 'phone-1', platform: 'android' };
+
+    expect(deviceDetailsSchema.parse({ ...device, model })).toEqual(device);
+  }
+);

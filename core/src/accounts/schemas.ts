@@ -19,6 +19,9 @@ export const SMS_RESEND_DELAY_SECONDS = 60;
 const BIRTH_DATE_PATTERN =
   /^(\d{4})(?:(\d{2})(\d{2})|\D+(\d{1,2})\D+(\d{1,2})\s*日?)$/;
 
+/** These carriers have issued addresses with consecutive or trailing dots, which RFC 5322 forbids. */
+const CARRIER_EMAIL_PATTERN = /^\w[\w.-]*@(docomo|ezweb)\.ne\.jp$/i;
+
 /** Rewrites 19900401, 1990/4/1 and 1990年4月1日 as 1990-04-01. */
 function normalizeBirthDate(input: string): string {
   const match = BIRTH_DATE_PATTERN.exec(input.normalize('NFKC').trim());
@@ -61,7 +64,10 @@ const emailSchema = z
   .string()
   .max(254, 'invalid_email')
   .transform((input) => input.normalize('NFKC').trim())
-  .pipe(z.email('invalid_email'));
+  .refine(
+    (email) => z.regexes.email.test(email) || CARRIER_EMAIL_PATTERN.test(email),
+    'invalid_email'
+  );
 
 export const lightProfileSchema = z.object({ nickname: createTextSchema(30) });
 export const fullProfileSchema = z.object({
@@ -81,14 +87,17 @@ export const phoneVerificationSchema = z.object({
 });
 export type PhoneVerification = z.infer<typeof phoneVerificationSchema>;
 
+/** The user cannot correct what the device reports, so an unusable value is dropped instead of refusing the sign-in. */
+const deviceDetailSchema = createTextSchema(100).optional().catch(undefined);
+
 export const deviceDetailsSchema = z.object({
   installationId: externalIdSchema.describe(
     'A random id that lasts as long as the app is installed'
   ),
-  platform: createTextSchema(100).optional(),
-  model: createTextSchema(100).optional(),
-  osVersion: createTextSchema(100).optional(),
-  appVersion: createTextSchema(100).optional(),
+  platform: deviceDetailSchema,
+  model: deviceDetailSchema,
+  osVersion: deviceDetailSchema,
+  appVersion: deviceDetailSchema,
 });
 export type DeviceDetails = z.infer<typeof deviceDetailsSchema>;
 

@@ -5,7 +5,7 @@ import { paymentSchema } from '../payments';
 import {
   externalIdSchema,
   idSchema,
-  timestampSchema,
+  requestTimestampSchema,
   yenSchema,
 } from '../schema';
 import { ticketCodesSchema } from '../tickets';
@@ -13,13 +13,13 @@ import { ticketCodesSchema } from '../tickets';
 export const stallEventSchema = z.object({
   eventId: externalIdSchema,
   stallNo: stallNoSchema,
-  occurredAt: timestampSchema,
+  occurredAt: requestTimestampSchema,
 });
 export type StallEvent = z.infer<typeof stallEventSchema>;
 
 export const cashPaymentSchema = z.object({
   eventId: externalIdSchema,
-  occurredAt: timestampSchema,
+  occurredAt: requestTimestampSchema,
   grossYen: yenSchema,
   ticketCodes: ticketCodesSchema,
 });

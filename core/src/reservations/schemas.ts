@@ -1,13 +1,19 @@
 import { z } from 'zod';
-import { idSchema, slugSchema, timestampSchema, yenSchema } from '../schema';
+import {
+  idSchema,
+  requestTimestampSchema,
+  slugSchema,
+  timestampSchema,
+  yenSchema,
+} from '../schema';
 
 export const reservationRequestSchema = z.object({
   lotId: slugSchema,
-  startAt: timestampSchema,
-  endAt: timestampSchema,
+  startAt: requestTimestampSchema,
+  endAt: requestTimestampSchema,
   /** Optional when the price is 0. */
   methodId: idSchema.nullish(),
-  expectedPriceYen: yenSchema.optional(),
+  expectedPriceYen: yenSchema.nullish(),
 });
 export type ReservationRequest = z.infer<typeof reservationRequestSchema>;
 

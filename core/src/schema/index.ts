@@ -1,2 +1,3 @@
+export * from './normalizeReadableCode';
 export * from './primitives';
 export * from './routeDefinition';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { pageQuerySchema, timestampSchema } from './primitives';
+import { pageQuerySchema, requestTimestampSchema } from './primitives';
 
 test.each([
   [undefined, 50],
@@ -24,6 +24,19 @@ test.each([
 ])(
   'a timestamp needs an offset and a real date from 1900 to 2999: %s',
   (timestamp, isValid) => {
-    expect(timestampSchema.safeParse(timestamp).success).toBe(isValid);
+    expect(requestTimestampSchema.safeParse(timestamp).success).toBe(isValid);
   }
 );
+
+test.each([
+  '2027-02-01T03:00Z',
+  '2027-02-01T12:00+09:00',
+  '2027-02-01T12:00:00+0900',
+  '2027-02-01T12:00:00.000000+09:00',
+  '2027-02-01T12:00:00 09:00',
+  '2027-01-31T19:00-0800',
+])('reads %s as noon in Tokyo', (timestamp) => {
+  expect(new Date(requestTimestampSchema.parse(timestamp))).toEqual(
+    new Date('2027-02-01T03:00:00Z')
+  );
+});

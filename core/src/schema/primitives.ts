@@ -25,11 +25,25 @@ export const externalIdSchema = z
   );
 
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({
+    offset: true,
+    error: 'Expected a time with an offset, such as 2027-02-01T12:00:00+09:00',
+  })
   .refine((text) => {
     const epochMs = Date.parse(text);
     return epochMs >= MIN_TIMESTAMP_MS && epochMs <= MAX_TIMESTAMP_MS;
   }, 'Expected a year from 1900 to 2999');
+/** Also accepts no seconds, an offset without a colon, and the space that an unescaped + becomes in a query string. */
+export const requestTimestampSchema = z
+  .string()
+  .transform((text) =>
+    text
+      .replace(/(T\d\d:\d\d)(?!:)/, '$1:00')
+      .replace(/ (?=\d\d:?\d\d$)/, '+')
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+  )
+  .pipe(timestampSchema)
+  .meta({ format: 'date-time' });
 export const dateSchema = z.iso
   .date()
   .regex(/^(19|2\d)/, 'Expected a year from 1900 to 2999');

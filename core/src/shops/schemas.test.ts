@@ -40,6 +40,7 @@ test.each([
 test.each([
   '270201-AB12C-9XYZ0',
   '270201ab12c9xyz0',
+  '270201-ABI2C-9XYZO',
   '２７０２０１ ＡＢ１２Ｃ 9XYZ0',
 ])('reads the receipt number %j', (input) => {
   expect(receiptNoSchema.parse(input)).toBe('270201-AB12C-9XYZ0');

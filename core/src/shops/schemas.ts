@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, slugSchema } from '../schema';
-import { removeSeparators } from '../text';
+import { createTextSchema, normalizeReadableCode, slugSchema } from '../schema';
 
 export const MIN_SHOP_AMOUNT_YEN = 1;
 export const MAX_SHOP_AMOUNT_YEN = 500_000;
@@ -30,7 +29,7 @@ export const shopAmountSchema = z
 
 export const receiptNoSchema = z
   .string()
-  .transform((input) => removeSeparators(input).toUpperCase())
+  .transform(normalizeReadableCode)
   .pipe(z.string().regex(/^\d{6}[0-9A-Z]{10}$/, 'Expected YYMMDD-XXXXX-XXXXX'))
   .transform((code) => code.replace(/^(.{6})(.{5})/, '$1-$2-'))
   .describe('A receipt number in any letter case, with or without its hyphens');

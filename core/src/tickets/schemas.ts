@@ -1,19 +1,21 @@
 import { z } from 'zod';
 import { parseQrPayload } from '../qrTokens/qrPayloads';
-import { dateSchema, idSchema, yenSchema } from '../schema';
-import { removeSeparators } from '../text';
+import {
+  dateSchema,
+  idSchema,
+  normalizeReadableCode,
+  yenSchema,
+} from '../schema';
 
 export const MAX_TICKETS_PER_PAYMENT = 3;
 export const TICKET_CODE_LENGTH = 12;
 
-/** Accepts a scanned payload or a typed code. Codes are Crockford base32, in which O is 0, and I and L are 1. */
+/** Accepts a scanned payload or a typed code. */
 function normalizeTicketCode(input: string): string {
   const content = parseQrPayload(input);
-  const ticketCode = content?.kind === 'ticket' ? content.ticketCode : input;
-  return removeSeparators(ticketCode)
-    .toUpperCase()
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
+  return normalizeReadableCode(
+    content?.kind === 'ticket' ? content.ticketCode : input
+  );
 }
 
 export const ticketCodeSchema = z
@@ -30,11 +32,14 @@ export const ticketCodeSchema = z
 
 function createTicketListSchema(
   itemSchema: z.ZodType<string, string>
-): z.ZodDefault<z.ZodArray<z.ZodType<string, string>>> {
-  return z
+): z.ZodDefault<z.ZodType<string[], string[] | undefined>> {
+  const listSchema = z
     .array(itemSchema)
     .max(MAX_TICKETS_PER_PAYMENT, 'too_many_tickets')
-    .refine((items) => new Set(items).size === items.length, 'ticket_repeated')
+    .refine((items) => new Set(items).size === items.length, 'ticket_repeated');
+  // Go, Java and C# clients serialise an unset list as null.
+  return z
+    .preprocess((items?: string[]) => items ?? [], listSchema)
     .default([]);
 }
 

@@ -15,7 +15,7 @@ import type { FakeCollection } from '../fakes/FakeState';
 export const cardDetailsSchema = z.object({
   number: z.string(),
   expMonth: z.int(),
-  expYear: z.int(),
+  expYear: z.int().transform((year) => (year < 100 ? 2000 + year : year)),
   cvc: z.string(),
   name: z.string().min(1),
 });
