@@ -14,6 +14,24 @@ export const FAKE_PROCESSOR_CREDENTIALS = {
   webhookSecret: `whsec_${Buffer.from('dev-processor-webhook-secret').toString('base64')}`,
 };
 
+export function signWebhook(event: ProcessorEvent): {
+  headers: Record<string, string>;
+  body: string;
+} {
+  const body = JSON.stringify(event);
+  const id = randomUUID();
+  const sentAt = new Date();
+  const headers = {
+    'content-type': 'application/json',
+    'webhook-id': id,
+    'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+    'webhook-signature': new Webhook(
+      FAKE_PROCESSOR_CREDENTIALS.webhookSecret
+    ).sign(id, sentAt, body),
+  };
+  return { headers, body };
+}
+
 /** The state and the controls of the fake processor. startFakeProcessor serves it over HTTP. */
 export class FakePaymentProcessor {
   /** Each new charge takes the first entry. Without one, its method decides. */
@@ -41,21 +59,9 @@ export class FakePaymentProcessor {
     if (!this.webhookUrl) {
       return null;
     }
-    const body = JSON.stringify(event);
-    const id = randomUUID();
-    const sentAt = new Date();
-    const headers = {
-      'content-type': 'application/json',
-      'webhook-id': id,
-      'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
-      'webhook-signature': new Webhook(
-        FAKE_PROCESSOR_CREDENTIALS.webhookSecret
-      ).sign(id, sentAt, body),
-    };
     const response = await fetch(this.webhookUrl, {
       method: 'POST',
-      headers,
-      body,
+      ...signWebhook(event),
     }).catch(() => null);
     await response?.body?.cancel();
     return response?.status ?? null;
