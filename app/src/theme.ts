@@ -45,6 +45,13 @@ export const PRESSED_OPACITY = 0.7;
 /** Content keeps this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 560;
 
+/** For a growing child of a wrapping row. With flexShrink 1, Yoga gives it a basis of 0 and the row never wraps. */
+export const wrappingItemStyle = {
+  flexGrow: 1,
+  flexShrink: 0,
+  maxWidth: '100%',
+} as const;
+
 /** Each name is both the file name (Android) and the PostScript name (iOS), so no style sets fontWeight. */
 export const fonts = {
   regular: 'BIZUDPGothic-Regular',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type ColorName } from '../../theme';
+import { spacing, wrappingItemStyle, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 
 interface Props {
@@ -39,5 +39,5 @@ export function DetailRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  value: { ...wrappingItemStyle, textAlign: 'right' },
 });

@@ -7,7 +7,12 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasIconSpace } from '../../hooks/useHasIconSpace';
-import { colors, spacing, type ColorName } from '../../theme';
+import {
+  colors,
+  spacing,
+  wrappingItemStyle,
+  type ColorName,
+} from '../../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
@@ -106,7 +111,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, marginLeft: spacing.xs },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  title: { ...wrappingItemStyle, flexBasis: 96 },
   struckThrough: { textDecorationLine: 'line-through' },
   chevron: {
     alignSelf: 'flex-start',

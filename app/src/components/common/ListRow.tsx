@@ -3,7 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasIconSpace } from '../../hooks/useHasIconSpace';
-import { colors, spacing, type ColorName } from '../../theme';
+import {
+  colors,
+  spacing,
+  wrappingItemStyle,
+  type ColorName,
+} from '../../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { SelectionIndicator, type Selection } from './SelectionIndicator';
@@ -100,6 +105,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  text: { ...wrappingItemStyle, flexBasis: 104 },
   trailing: { maxWidth: '100%', alignItems: 'flex-end' },
 });

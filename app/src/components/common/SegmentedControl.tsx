@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, wrappingItemStyle } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -61,8 +61,7 @@ const styles = StyleSheet.create({
   },
   darkTrack: { backgroundColor: colors.background },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
+    ...wrappingItemStyle,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.chip,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, spacing, wrappingItemStyle } from '../../../theme';
 import { AmountText, AppText, Badge, Logo } from '../../common';
 import type {
   DocumentRow,
@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  value: { ...wrappingItemStyle, textAlign: 'right' },
   issuer: { flexDirection: 'row', alignItems: 'center' },
   issuerText: { flex: 1 },
   // Overlaps the paper, so that no seam shows at a fractional pixel.

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { wrappingItemStyle } from '../../../../theme';
 import {
   AppText,
   LOT_STATUS_COLORS,
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 6,
   },
-  capacity: { flexGrow: 1, flexShrink: 1 },
+  capacity: wrappingItemStyle,
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useTickingTime } from '../../../../hooks/useServerTime';
-import { spacing } from '../../../../theme';
+import { spacing, wrappingItemStyle } from '../../../../theme';
 import { AppText, Badge, Banner, ListGroup, Section } from '../../../common';
 import { describeTariff, type TariffRow } from '../../utils/describeTariff';
 
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  value: { ...wrappingItemStyle, textAlign: 'right' },
 });

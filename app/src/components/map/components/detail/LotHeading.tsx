@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
-import { spacing } from '../../../../theme';
+import { spacing, wrappingItemStyle } from '../../../../theme';
 import { AppText, Badge, LotStatusBadge } from '../../../common';
 import { isParkingLot, LOT_TYPE_ICONS } from '../../utils/lotTypes';
 
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     columnGap: spacing.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: wrappingItemStyle,
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useHasIconSpace } from '../../../../hooks/useHasIconSpace';
-import { spacing } from '../../../../theme';
+import { spacing, wrappingItemStyle } from '../../../../theme';
 import {
   AppText,
   Badge,
@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   longBadge: { flexShrink: 1 },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: wrappingItemStyle,
 });
