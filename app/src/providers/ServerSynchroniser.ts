@@ -21,6 +21,8 @@ export function ServerSynchroniser(): null {
   useOnlineStateUpdates();
 
   useEffect(() => {
+    // focusManager outlives the root view, which Android mounts again in a new activity.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (appState) => {
       serverClock.addSuspendedTime();
       focusManager.setFocused(appState === 'active');

@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -106,7 +105,6 @@ export async function renderApp({
 
   async function launch() {
     AppState.addEventListener.mockClear();
-    focusManager.setFocused(true);
     const serverClock = new ServerClock();
     const apiClient = new ApiClient('https://api.test', serverClock, api.fetch);
     const services = {
