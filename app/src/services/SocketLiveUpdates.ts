@@ -2,20 +2,33 @@ import type { BoundingBox } from '@komadome/core';
 import { io, type Socket } from 'socket.io-client';
 import type { LiveEvents, LiveUpdates } from './LiveUpdates';
 
+const HANDSHAKE_RETRY_DELAY_MS = 5_000;
+
 export class SocketLiveUpdates implements LiveUpdates {
   private readonly socket: Socket;
   private lotArea: BoundingBox | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(apiUrl: string) {
     // WebSocket alone needs no sticky sessions, and HTTP polling of the API covers its failure.
     this.socket = io(apiUrl, { autoConnect: false, transports: ['websocket'] });
     this.socket.on('connect', () => this.setLotArea(this.lotArea));
+    this.socket.on('connect_error', ({ message }) => {
+      // The library does not repeat a handshake that the server refuses, as it does during a database outage.
+      if (!this.socket.active && message !== 'unauthenticated') {
+        this.retryTimer = setTimeout(
+          () => this.socket.connect(),
+          HANDSHAKE_RETRY_DELAY_MS
+        );
+      }
+    });
   }
 
   connect(token: string | null): () => void {
     this.socket.auth = { token };
     this.socket.connect();
     return () => {
+      clearTimeout(this.retryTimer);
       this.socket.disconnect();
     };
   }
