@@ -10,6 +10,7 @@ const pageMessageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
       camera: z.object({ center: coordinatesSchema, zoom: z.number() }),
       bbox: boundingBoxSchema,
     }),
+    cameraVersion: z.number(),
   }),
   z.object({ type: z.literal('pinPressed'), pinId: z.string() }),
 ]);

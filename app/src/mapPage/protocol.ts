@@ -40,13 +40,14 @@ export interface MapScene {
 }
 
 export type AppMessage =
-  | { type: 'setCamera'; camera: MapCamera }
+  | { type: 'setCamera'; camera: MapCamera; cameraVersion: number }
   | { type: 'setScene'; scene: MapScene };
 
 export type PageMessage =
   | { type: 'ready' }
   | { type: 'error' }
-  | { type: 'viewportChanged'; viewport: MapViewport }
+  /** cameraVersion is that of the last setCamera before viewport was measured. */
+  | { type: 'viewportChanged'; viewport: MapViewport; cameraVersion: number }
   | { type: 'pinPressed'; pinId: string };
 
 /** Tells the app's messages from those that other scripts post to the page's window. */

@@ -1,24 +1,34 @@
 import { screen } from '@testing-library/react-native';
 import { createElement, useImperativeHandle } from 'react';
 import { View } from 'react-native';
-import { advanceTime, applyChange } from '../support/renderApp';
+import { APP_MESSAGE_PREFIX } from '../../src/mapPage/protocol';
+import { advanceTime, applyChange, press } from '../support/renderApp';
 import { openMap } from './openMap';
 
 const mapPageSource = { html: '', baseUrl: 'https://app.example.com' };
 
 async function openMapPage() {
-  const sentTypes = [];
+  const sentMessages = [];
   function WebPageView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({
-      postMessage: (text) => sentTypes.push(/"type":"(\w+)"/.exec(text)[1]),
+      postMessage: (text) =>
+        sentMessages.push(JSON.parse(text.slice(APP_MESSAGE_PREFIX.length))),
     }));
     return createElement(View, { ...props, testID: 'WebPageView' });
   }
   const serviceOverrides = { mapPageSource, views: { WebPageView } };
-  return { ...(await openMap({ serviceOverrides })), sentTypes };
+  return { ...(await openMap({ serviceOverrides })), sentMessages };
 }
 
 const getPageProps = () => screen.getByTestId('WebPageView').props;
+const sendFromPage = (message) =>
+  applyChange(() => getPageProps().onMessage(JSON.stringify(message)));
+const reportCamera = ({ camera, cameraVersion }) =>
+  sendFromPage({
+    type: 'viewportChanged',
+    viewport: { camera, bbox: [139, 35, 140, 36] },
+    cameraVersion,
+  });
 
 test('the pin view replaces a page that is not ready after 15 s, until the connection returns', async () => {
   const { device } = await openMapPage();
@@ -45,7 +55,11 @@ test('a ready page does not time out, and messages outside the protocol change n
     '{"type":"ready"}',
     'not JSON',
     '{"type":"pinPressed","pinId":"unknown"}',
-    JSON.stringify({ type: 'viewportChanged', viewport: invertedViewport }),
+    JSON.stringify({
+      type: 'viewportChanged',
+      viewport: invertedViewport,
+      cameraVersion: 1,
+    }),
   ]) {
     await applyChange(() => getPageProps().onMessage(text));
   }
@@ -55,23 +69,35 @@ test('a ready page does not time out, and messages outside the protocol change n
 });
 
 test('a camera that the page reported is sent back only after the page reloads', async () => {
-  const { sentTypes } = await openMapPage();
-  const sendFromPage = (message) =>
-    applyChange(() => getPageProps().onMessage(JSON.stringify(message)));
+  const { sentMessages } = await openMapPage();
+  const camera = { center: { lat: 35.5, lng: 139.5 }, zoom: 9 };
   await sendFromPage({ type: 'ready' });
-  expect(sentTypes.splice(0)).toEqual(['setCamera', 'setScene']);
+  expect(sentMessages.splice(0)).toMatchObject([
+    { type: 'setCamera' },
+    { type: 'setScene' },
+  ]);
 
-  await sendFromPage({
-    type: 'viewportChanged',
-    viewport: {
-      camera: { center: { lat: 35.5, lng: 139.5 }, zoom: 9 },
-      bbox: [139, 35, 140, 36],
-    },
-  });
-  expect(sentTypes.splice(0)).not.toContain('setCamera');
+  await reportCamera({ camera, cameraVersion: 1 });
+  expect(sentMessages.splice(0).filter((message) => message.camera)).toEqual(
+    []
+  );
 
   await sendFromPage({ type: 'ready' });
-  expect(sentTypes).toEqual(['setCamera', 'setScene']);
+  expect(sentMessages).toMatchObject([{ camera }, { type: 'setScene' }]);
+});
+
+test('a late report of an earlier camera does not undo a zoom', async () => {
+  const { sentMessages } = await openMapPage();
+  await sendFromPage({ type: 'ready' });
+  const [firstMessage] = sentMessages;
+  await press('Zoom out');
+
+  await reportCamera(firstMessage);
+  await press('Zoom out');
+
+  expect(sentMessages.findLast(({ camera }) => camera).camera.zoom).toBeCloseTo(
+    firstMessage.camera.zoom - 2
+  );
 });
 
 test("the web view loads only the page, and Yandex's own links open outside it", async () => {

@@ -12,15 +12,19 @@ const WHEEL_DELTA_PER_ZOOM_LEVEL = 300;
 /** Speaks the map protocol in the Yandex page's place, and draws with the app's tile-free pin view. */
 export function FakeMapPage(): ReactNode {
   const [camera, setCamera] = useState<MapCamera | null>(null);
+  const [cameraVersion, setCameraVersion] = useState(0);
   const [scene, setScene] = useState<MapScene | null>(null);
 
   useEffect(() => {
     sendToApp({ type: 'ready' });
-    return subscribeToApp((message) =>
-      message.type === 'setCamera'
-        ? setCamera(message.camera)
-        : setScene(message.scene)
-    );
+    return subscribeToApp((message) => {
+      if (message.type === 'setScene') {
+        setScene(message.scene);
+      } else {
+        setCamera(message.camera);
+        setCameraVersion(message.cameraVersion);
+      }
+    });
   }, []);
 
   useEffect(() => {
@@ -47,7 +51,7 @@ export function FakeMapPage(): ReactNode {
           if (viewport.camera !== camera) {
             setCamera(viewport.camera);
           }
-          sendToApp({ type: 'viewportChanged', viewport });
+          sendToApp({ type: 'viewportChanged', viewport, cameraVersion });
         }}
         onPinPress={(pinId) => sendToApp({ type: 'pinPressed', pinId })}
       />

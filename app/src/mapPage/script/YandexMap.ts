@@ -54,6 +54,7 @@ export class YandexMap {
   /** Keyed by the marker's serialised data, so that an unchanged marker keeps its element and focus. */
   private markers = new Map<string, YMapMarker>();
   private reportTimer: number | undefined;
+  private cameraVersion = 0;
 
   constructor(container: HTMLElement, camera: MapCamera) {
     this.map = new ymaps3.YMap(container, {
@@ -73,11 +74,13 @@ export class YandexMap {
           onResize: () => this.scheduleReport(this.map),
         })
       );
-    this.scheduleReport(this.map);
   }
 
-  setCamera(camera: MapCamera): void {
+  setCamera(camera: MapCamera, cameraVersion: number): void {
+    this.cameraVersion = cameraVersion;
     this.map.setLocation(toLocationRequest(camera));
+    // An unchanged location may fire no onUpdate.
+    this.scheduleReport(this.map);
   }
 
   setScene({ pins, stations, userPosition, destination }: MapScene): void {
@@ -123,7 +126,11 @@ export class YandexMap {
     this.reportTimer = window.setTimeout(() => {
       // A hidden web view has no size, and its bounds no area.
       if (this.map.size.y > 0) {
-        sendToApp({ type: 'viewportChanged', viewport: toViewport(location) });
+        sendToApp({
+          type: 'viewportChanged',
+          viewport: toViewport(location),
+          cameraVersion: this.cameraVersion,
+        });
       }
     }, REPORT_DELAY_MS);
   }

@@ -8,10 +8,9 @@ let map: YandexMap | undefined;
 function applyMessage(message: AppMessage): void {
   if (message.type === 'setScene') {
     map?.setScene(message.scene);
-  } else if (map) {
-    map.setCamera(message.camera);
   } else {
-    map = new YandexMap(document.getElementById('map')!, message.camera);
+    map ??= new YandexMap(document.getElementById('map')!, message.camera);
+    map.setCamera(message.camera, message.cameraVersion);
   }
 }
 

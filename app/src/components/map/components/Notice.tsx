@@ -26,7 +26,6 @@ export function Notice({ icon: Icon, message, children }: Props): ReactNode {
       <MaxTextScaleContext value={MAX_OVERLAY_TEXT_SCALE}>
         <AppText
           variant="caption"
-
           color="warning"
           isBold
           style={styles.message}

@@ -73,7 +73,8 @@ export function describePin(group: PinGroup, context: TextContext): PinContent {
   const content = listing
     ? describeLotPin(listing, context)
     : {
-        id: `cluster:${group.lat},${group.lng}`,
+        // Unlike the centroid, bbox does not depend on the order of merging, so a refetch keeps the pin under a finger.
+        id: `cluster:${group.count}:${group.bbox.join()}`,
         accessibilityLabel: context.t('map.pins.cluster', { number }),
         text: number,
         icon: null,

@@ -44,6 +44,7 @@ export function MapPageView({
   const pageRef = useRef<WebPageHandle>(null);
   // Sending a reported camera back would interrupt the user's next gesture.
   const reportedCamera = useRef<MapCamera | null>(null);
+  const cameraVersion = useRef(0);
   // A page that reloads reports ready again, and needs the whole state.
   const [readyCount, setReadyCount] = useState(0);
   const isAwaitingPage = useIsScreenActive() && readyCount === 0;
@@ -59,7 +60,11 @@ export function MapPageView({
 
   useEffect(() => {
     if (readyCount > 0 && camera !== reportedCamera.current) {
-      sendToPage(pageRef.current, { type: 'setCamera', camera });
+      sendToPage(pageRef.current, {
+        type: 'setCamera',
+        camera,
+        cameraVersion: ++cameraVersion.current,
+      });
     }
   }, [readyCount, camera]);
   useEffect(() => {
@@ -79,8 +84,11 @@ export function MapPageView({
         onFailure();
         break;
       case 'viewportChanged':
-        reportedCamera.current = message.viewport.camera;
-        onViewportChange(message.viewport);
+        // A report that predates the last setCamera would undo it.
+        if (message.cameraVersion === cameraVersion.current) {
+          reportedCamera.current = message.viewport.camera;
+          onViewportChange(message.viewport);
+        }
         break;
       case 'pinPressed':
         onPinPress(message.pinId);
