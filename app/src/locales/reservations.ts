@@ -106,13 +106,14 @@ export const reservations = defineMessages({
   },
   ja: {
     title: '駐車場の予約',
-    new: '新しく予約する',
+    new: '新規予約',
     stale: '更新できませんでした。最新の内容ではない場合があります。',
     overnightRange: '{{start}}〜翌{{end}}',
     upcoming: {
       label: '予約中',
       emptyTitle: '予約はありません',
-      emptyMessage: '30日先まで予約できます。満車の心配なくお出かけください。',
+      emptyMessage:
+        '30日先まで予約できます。\n満車の心配なくお出かけください。',
     },
     past: {
       label: '履歴',

@@ -42,13 +42,20 @@ export function PhoneStep({
     <Screen
       title={title}
       footer={
-        <Button
-          label={t('auth.phone.send')}
-          needsConnection
-          isDisabled={Boolean(errorText)}
-          isLoading={sending.isPending}
-          onPress={submitPhone}
-        />
+        <>
+          {errorText ? (
+            <Banner tone="error" message={errorText} />
+          ) : (
+            <ErrorBanner error={sending.error} />
+          )}
+          <Button
+            label={t('auth.phone.send')}
+            needsConnection
+            isDisabled={Boolean(errorText)}
+            isLoading={sending.isPending}
+            onPress={submitPhone}
+          />
+        </>
       }
     >
       <StepIntroduction
@@ -69,11 +76,6 @@ export function PhoneStep({
         formatInput={formatPhoneInput}
         onSubmitEditing={() => submitPhone()}
       />
-      {errorText ? (
-        <Banner tone="error" message={errorText} />
-      ) : (
-        <ErrorBanner error={sending.error} />
-      )}
       {children}
     </Screen>
   );

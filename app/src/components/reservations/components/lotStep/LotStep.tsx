@@ -54,6 +54,7 @@ export function LotStep({
       <TextField
         label={t('reservations.lot.search')}
         placeholder={t('reservations.lot.searchPlaceholder')}
+        maxFontSizeMultiplier={1.3}
         enterKeyHint="search"
         value={searchText}
         onChangeText={setSearchText}

@@ -30,23 +30,21 @@ export function DayStrip({
   const { DatePickerDialog } = useServices().views;
   const isMotionReduced = useIsMotionReduced();
   const scrollView = useRef<ScrollView>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
+  const [hasLayout, setHasLayout] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const days = listInstants(
     { startMs: getTokyoDayStartMs(earliestStartMs), endMs: latestStartMs + 1 },
     DAY_MS
   );
-  const selectedCenterX =
-    (days.indexOf(dayStartMs) + 0.5) * (DAY_TILE_WIDTH + spacing.xs);
+  // The row starts at the edge of the previous day's tile, because a clipped 11 reads as 1.
+  const scrollX =
+    Math.max(0, days.indexOf(dayStartMs) - 1) * (DAY_TILE_WIDTH + spacing.xs);
 
   useEffect(() => {
-    if (viewportWidth > 0) {
-      scrollView.current?.scrollTo({
-        x: Math.max(0, selectedCenterX - viewportWidth / 2),
-        animated: !isMotionReduced,
-      });
+    if (hasLayout) {
+      scrollView.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
     }
-  }, [selectedCenterX, viewportWidth, isMotionReduced]);
+  }, [scrollX, hasLayout, isMotionReduced]);
 
   return (
     <View style={styles.row}>
@@ -57,7 +55,7 @@ export function DayStrip({
         aria-label={t('reservations.time.date')}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
-        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+        onLayout={() => setHasLayout(true)}
       >
         {days.map((dayMs) => (
           <DayTile
