@@ -1,11 +1,7 @@
-import {
-  DAY_MS,
-  translateErrorCode,
-  LANGUAGES,
-  SECOND_MS,
-} from '@komadome/core';
+import { DAY_MS, LANGUAGES, SECOND_MS } from '@komadome/core';
 import { TEST_CARDS } from '../../dev/testData';
 import { expect, test } from '../support/fixtures';
+import { expectErrorText, resumeApp } from '../support/parkingSteps';
 import { verifyPhone } from '../support/verifyPhone';
 
 async function openPaymentMethods(phone) {
@@ -30,12 +26,6 @@ function getDecisionButton({ page }, decision) {
     .getByRole('dialog')
     .frameLocator('iframe')
     .locator(`button[value=${decision}]`);
-}
-
-function expectError(phone, code) {
-  return expect(
-    phone.getText(translateErrorCode(code, phone.language))
-  ).toBeVisible();
 }
 
 test('acceptance check 2: a debit card is refused and no method is saved', async ({
@@ -70,24 +60,27 @@ for (const language of LANGUAGES) {
     await phone.press(t('checkout.method.addCard'));
     await phone.auditScreen('add-card');
     await phone.press(t('checkout.method.addCard'));
-    await expectError(phone, 'card_cvc_invalid');
+    await expectErrorText(phone, 'card_cvc_invalid');
     await phone.auditScreen('add-card-errors');
 
     await submitCard(phone, TEST_CARDS.challenge);
     await getDecisionButton(phone, 'reject').click();
-    await expectError(phone, 'three_ds_failed');
+    await expectErrorText(phone, 'three_ds_failed');
     await phone.auditScreen('add-card-refused');
     await phone.press(t('checkout.method.addCard'));
     await phone.press(t('common.close'));
-    await expectError(phone, 'registration_cancelled');
+    await expectErrorText(phone, 'registration_cancelled');
     expect((await user.call('listPaymentMethods')).items).toEqual([]);
     await phone.press(t('checkout.method.addCard'));
     await getDecisionButton(phone, 'approve').click();
 
     await phone.press(t('checkout.method.linkWallet'));
     await phone.press('PayPay');
+    await expect(getDecisionButton(phone, 'cancel')).toHaveText(
+      t('common.cancel')
+    );
     await getDecisionButton(phone, 'cancel').click();
-    await expectError(phone, 'registration_cancelled');
+    await expectErrorText(phone, 'registration_cancelled');
     await phone.press('au PAY');
     await getDecisionButton(phone, 'approve').click();
     await expect(phone.getButton('3220')).toContainText(
@@ -126,12 +119,11 @@ for (const language of LANGUAGES) {
     await phone.launch({ language, user });
     const { t } = phone;
     await openPaymentMethods(phone);
-    await expectError(phone, 'method_expired');
+    await expectErrorText(phone, 'method_expired');
     await phone.auditScreen('payment-methods-expired');
 
     await user.call('signOut');
-    await phone.setForeground(false);
-    await phone.setForeground(true);
+    await resumeApp(phone);
     await expect(
       phone.getText(t('auth.signOutNotices.tokenRejected'))
     ).toBeVisible();

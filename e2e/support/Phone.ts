@@ -38,11 +38,6 @@ export class Phone {
         user && { token: user.token, user: userSchema.parse(user) }
       ),
     };
-    await this.page.route('**/actions/**', (route) =>
-      route.continue({
-        headers: { ...route.request().headers(), 'accept-language': language },
-      })
-    );
     await this.page.route(
       '**/blank',
       (route) =>

@@ -2,7 +2,10 @@ import type { Language } from '@komadome/core';
 import type { ComponentType, Ref } from 'react';
 import type { LocalFile } from './DocumentExporter';
 
-export type WebPageSource = { uri: string } | { html: string; baseUrl: string };
+/** headers go with the first request only. */
+export type WebPageSource =
+  | { uri: string; headers?: Record<string, string> }
+  | { html: string; baseUrl: string };
 
 export interface WebPageHandle {
   /** The page receives message as the data of a 'message' event on window. */

@@ -18,6 +18,18 @@ const FRAME_STYLE: CSSProperties = {
   border: 0,
 };
 
+/** An iframe cannot send headers, so the fake processor's pages also take them as query parameters. */
+function buildFrameUrl(
+  uri: string,
+  headers: Record<string, string> = {}
+): string {
+  const url = new URL(uri);
+  Object.entries(headers).forEach(([name, value]) =>
+    url.searchParams.set(name, value)
+  );
+  return url.href;
+}
+
 /** An iframe cannot observe navigation, so the fake processor's pages report theirs as navigationUrl. */
 export function FakeWebPageView({
   source,
@@ -59,7 +71,7 @@ export function FakeWebPageView({
 
   const content =
     'uri' in source
-      ? { src: source.uri }
+      ? { src: buildFrameUrl(source.uri, source.headers) }
       : { srcDoc: source.html.replace('<head>', `<head>${BRIDGE_SCRIPT}`) };
   return (
     <iframe ref={frameRef} title={label} style={FRAME_STYLE} {...content} />

@@ -93,6 +93,8 @@ export function registerActionPages(
           ? reply.send(renderNavigationMessage(action.returnUrl))
           : reply.redirect(action.returnUrl, 303);
       }
+      // The iframe passes the web view's headers as query parameters.
+      Object.assign(request.headers, request.query);
       return reply.send(renderActionPage(action, getLanguage(request)));
     },
   });

@@ -107,7 +107,10 @@ export function ActionPage({ url, methodKind, onClose }: Props): ReactNode {
             </EmptyState>
           ) : (
             <views.WebPageView
-              source={{ uri: url }}
+              source={{
+                uri: url,
+                headers: { 'accept-language': formatter.language },
+              }}
               label={title}
               shouldLoadUrl={shouldLoadUrl}
               onLoadError={() => setFailure('load')}
