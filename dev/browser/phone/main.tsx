@@ -1,9 +1,10 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../app/src/App';
+import { TextViewsContext } from '../../../app/src/components/common/TextViewsContext';
 import { buildSignedInStorage } from '../../appFakes/buildSignedInStorage';
 import { FakeDevice, type DeviceSettings } from '../../appFakes/FakeDevice';
-import { applyTextScale } from './applyTextScale';
 import { createBrowserServices } from './createBrowserServices';
+import { createFakeTextViews } from './createFakeTextViews';
 import { DEVICE_SETTINGS_KEY, LAUNCH_ACCOUNT_KEY } from './PhoneControls';
 
 const launchAccount = JSON.parse(
@@ -59,7 +60,8 @@ function setForeground(isForeground: boolean): void {
 
 window.phoneControls = { device, setForeground };
 document.documentElement.lang = device.state.languageTag;
-device.watch('textScale', applyTextScale);
 createRoot(document.getElementById('root')!).render(
-  <App services={createBrowserServices(device)} />
+  <TextViewsContext value={createFakeTextViews(device)}>
+    <App services={createBrowserServices(device)} />
+  </TextViewsContext>
 );

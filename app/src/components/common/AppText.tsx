@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 import {
   colors,
   fonts,
@@ -7,6 +7,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../theme';
+import { TextViewsContext } from './TextViewsContext';
 
 /** The largest text scale. A fixed footer lowers it, so that it cannot cover the content. */
 export const MaxTextScaleContext = createContext(2);
@@ -30,6 +31,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
+  const { Text } = useContext(TextViewsContext);
   const maxScale = Math.min(
     useContext(MaxTextScaleContext),
     MAX_SCALED_FONT_SIZE / typography[variant].fontSize

@@ -1,20 +1,16 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
-  Platform,
   StyleSheet,
-  TextInput,
   View,
   type StyleProp,
+  type TextInput,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, fonts, radii, spacing, typography } from '../../theme';
 import { AppText } from './AppText';
-
-/** Android draws the selection as an opaque highlight behind the white text. */
-const SELECTION_COLOR =
-  Platform.OS === 'android' ? colors.accentDeep : colors.accent;
+import { AppTextInput } from './AppTextInput';
 
 /** There is no maxLength, because it breaks Japanese composition on iOS. The schema limits the length. */
 export interface TextFieldProps extends Omit<
@@ -59,13 +55,8 @@ export function TextField({
           Boolean(errorText) && styles.invalid,
         ]}
       >
-        <TextInput
+        <AppTextInput
           aria-label={label}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={SELECTION_COLOR}
-          selectionHandleColor={colors.accent}
-          cursorColor={colors.accent}
-          keyboardAppearance="dark"
           autoCorrect={false}
           maxFontSizeMultiplier={isProminent ? 1.2 : 2}
           {...inputProps}
@@ -108,14 +99,8 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: 52,
     paddingHorizontal: spacing.panel,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    color: colors.text,
-    fontFamily: fonts.regular,
     fontSize: typography.button.fontSize,
   },
   prominent: {

@@ -1,6 +1,7 @@
 export { AmountPanel } from './AmountPanel';
 export { AmountText } from './AmountText';
 export { AppText, MaxTextScaleContext } from './AppText';
+export { AppTextInput } from './AppTextInput';
 export { Badge } from './Badge';
 export { Banner, ErrorBanner } from './Banner';
 export { Button } from './Button';

@@ -3,16 +3,15 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   colors,
-  fonts,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
   typography,
 } from '../../../theme';
-import { IconButton } from '../../common';
+import { AppTextInput, IconButton } from '../../common';
 import { MAX_OVERLAY_TEXT_SCALE } from '../utils/overlayMetrics';
 
 interface Props {
@@ -45,15 +44,12 @@ export function SearchBox({
           <Search size={20} color={colors.textSecondary} />
         </View>
       )}
-      <TextInput
+      <AppTextInput
         value={text}
         onChangeText={onChangeText}
         onFocus={onOpen}
         aria-label={t('map.search.placeholder')}
         placeholder={t('map.search.placeholder')}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
-        keyboardAppearance="dark"
         enterKeyHint="search"
         autoCapitalize="none"
         spellCheck={false}
@@ -85,14 +81,5 @@ const styles = StyleSheet.create({
   },
   open: { borderColor: colors.accent },
   icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    fontFamily: fonts.regular,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { minHeight: 48, fontSize: typography.body.fontSize },
 });
