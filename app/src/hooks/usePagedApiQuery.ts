@@ -33,6 +33,7 @@ export function usePagedApiQuery<Name extends PagedRouteName>(
   options?: {
     enabled?: boolean;
     gcTime?: number;
+    refetchInterval?: number;
     placeholderData?: typeof keepPreviousData;
   }
 ): PagedQuery<Name> {

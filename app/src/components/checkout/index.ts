@@ -33,6 +33,7 @@ export {
   useTicketSelection,
   type TicketSelection,
 } from './hooks/useTicketSelection';
+export { PAYMENT_DEPENDENT_ROUTES } from './utils/paymentRoutes';
 export type { PaymentTracker } from './utils/PaymentTracker';
 
 export const checkoutFeature: Feature = {

@@ -4,9 +4,8 @@ import ReceiptJapaneseYen from 'lucide-react-native/icons/receipt-japanese-yen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useApiQuery, useInvalidateRoutes } from '../../hooks/useApiQuery';
+import { useApiQuery } from '../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
-import { useLiveEvent } from '../../hooks/useLiveEvent';
 import { spacing } from '../../theme';
 import { Button, EmptyState, QueryBoundary, Screen } from '../common';
 import { ExportErrorBanner } from './components/ExportErrorBanner';
@@ -16,7 +15,6 @@ import { useCsvExport } from './hooks/useCsvExport';
 export function ReceiptsTab(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const invalidateRoutes = useInvalidateRoutes();
   const csvExport = useCsvExport();
   const monthsQuery = useApiQuery(
     'listReceiptMonths',
@@ -28,10 +26,6 @@ export function ReceiptsTab(): ReactNode {
   const [chosenMonth, setChosenMonth] = useState<string | null>(null);
   const selected =
     months.find(({ month }) => month === chosenMonth) ?? months[0];
-
-  useLiveEvent('payment:update', () =>
-    invalidateRoutes('listReceiptMonths', 'listReceipts')
-  );
 
   function selectMonth(month: string): void {
     csvExport.reset();

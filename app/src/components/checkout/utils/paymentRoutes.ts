@@ -9,6 +9,7 @@ export const PAYMENT_DEPENDENT_ROUTES: RouteName[] = [
   'listTickets',
   'listPoints',
   'listMonthlyPoints',
+  'listReceiptMonths',
   'listReceipts',
   'getReceipt',
   'listReservations',

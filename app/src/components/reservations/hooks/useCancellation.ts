@@ -2,6 +2,7 @@ import type { Reservation } from '@komadome/core';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useHasPassed } from '../../../hooks/useServerTime';
 import { hasErrorCode } from '../../../services/RequestError';
+import { PAYMENT_DEPENDENT_ROUTES } from '../../checkout';
 import { useIsCancellationFree } from './useIsCancellationFree';
 
 /** What cancelling does now. started cannot be cancelled. */
@@ -21,13 +22,7 @@ export function useCancellation(reservation: Reservation): Cancellation {
   const { id, startAt, isPaid, priceYen, status } = reservation;
   const { mutate, data, error, isPending } = useApiMutation(
     'cancelReservation',
-    [
-      'listReservations',
-      'listFreeSlots',
-      'listReceipts',
-      'getReceipt',
-      'listPoints',
-    ]
+    PAYMENT_DEPENDENT_ROUTES
   );
   const hasStarted = useHasPassed(startAt);
   const isFree =

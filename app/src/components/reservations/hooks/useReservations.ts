@@ -20,31 +20,23 @@ export function useReservations(): PagedQuery<'listReservations'> & {
   nowMs: number;
 } {
   const nowMs = useTickingTime(RESERVATION_SLOT_MS);
-  const isActive = useIsScreenActive();
-  const pagedQuery = usePagedApiQuery('listReservations', { query: {} });
+  const pagedQuery = usePagedApiQuery(
+    'listReservations',
+    { query: {} },
+    { enabled: useIsScreenActive(), refetchInterval: REFRESH_INTERVAL_MS }
+  );
   const { query, items, loadNextPage } = pagedQuery;
-  const { refetch, isError, isFetching } = query;
   const oldestStartMs = toEpochMs(items.at(-1)?.startAt ?? 0);
 
   useEffect(() => {
     if (
-      !isError &&
-      !isFetching &&
+      !query.isError &&
+      !query.isFetching &&
       oldestStartMs + MAX_RESERVATION_DURATION_MS > nowMs
     ) {
       loadNextPage();
     }
   });
-
-  useEffect(() => {
-    if (!isActive) {
-      return undefined;
-    }
-    const refreshList = (): unknown => refetch({ cancelRefetch: false });
-    refreshList();
-    const timer = setInterval(refreshList, REFRESH_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isActive, refetch]);
 
   return { ...pagedQuery, nowMs };
 }
