@@ -41,11 +41,15 @@ export async function getMethod(
   );
 }
 
-export function findDefaultMethod(
+export async function findDefaultMethodId(
   tables: Tables,
   userId: string
-): Promise<PaymentMethodRow | null> {
-  return tables.paymentMethods.findOne({ userId, isDefault: true });
+): Promise<string | null> {
+  const method = await tables.paymentMethods.findOne(
+    { userId, isDefault: true },
+    { columns: ['id'] }
+  );
+  return method?.id ?? null;
 }
 
 export async function findCapacityError(

@@ -40,6 +40,19 @@ export async function getUser(tables: Tables, id: string): Promise<UserRow> {
 export async function lockUser(
   transaction: Transaction,
   id: string
+): Promise<void> {
+  requireFound(
+    await transaction.users.findOne(
+      { id, deletedAt: null },
+      { lock: 'wait', columns: ['id'] }
+    ),
+    'unauthenticated'
+  );
+}
+
+export async function getLockedUser(
+  transaction: Transaction,
+  id: string
 ): Promise<UserRow> {
   return requireFound(
     await transaction.users.findOne({ id, deletedAt: null }, { lock: 'wait' }),

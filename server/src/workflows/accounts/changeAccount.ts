@@ -9,7 +9,7 @@ import type { UserRow } from '../../database/tables';
 import { copyTierToAuthSessions } from '../../modules/authSessions/authSessions';
 import { consumeSmsCode } from '../../modules/smsCodes/smsCodes';
 import {
-  lockUser,
+  getLockedUser,
   promoteToFullMember,
   setVerifiedPhone,
   toUser,
@@ -32,7 +32,7 @@ export function changeLockedUser(
     toUser(
       await change(
         transaction,
-        await lockUser(transaction, userId),
+        await getLockedUser(transaction, userId),
         clock.now()
       )
     )

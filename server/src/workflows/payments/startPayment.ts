@@ -1,7 +1,7 @@
 import type { Transaction } from '../../database/Store';
 import type { PaymentRow, UserRow } from '../../database/tables';
 import { assertSameRequest } from '../../modules/payments/payments';
-import { lockUser } from '../../modules/users/users';
+import { getLockedUser } from '../../modules/users/users';
 import type { ServerContext } from '../../ServerContext';
 import { generateId } from '../../support/identifiers';
 import { createCharge, waitForProcessor } from './advancePayment';
@@ -41,7 +41,7 @@ export async function startPayment(
 ): Promise<PaymentRow> {
   const id = generateId();
   const payment = await context.store.runTransaction(async (transaction) => {
-    const user = await lockUser(transaction, userId);
+    const user = await getLockedUser(transaction, userId);
     const earlierPayment = await transaction.payments.findOne({
       userId,
       idempotencyKey: request.idempotencyKey,

@@ -4,8 +4,9 @@ import {
   type QrToken,
   type QrTokenRequest,
 } from '@komadome/core';
+import type { Tables } from '../../database/Store';
 import {
-  findDefaultMethod,
+  findDefaultMethodId,
   getMethod,
 } from '../../modules/paymentMethods/paymentMethods';
 import {
@@ -24,42 +25,46 @@ import { requireFound, throwIfError } from '../../support/ApiError';
 import type { UserCaller } from '../accounts/authenticateCaller';
 
 /** A series may have no method: tickets can cover the fee, and a scan that needs one is refused. */
+async function resolveMethodId(
+  { clock, config }: ServerContext,
+  tables: Tables,
+  userId: string,
+  requestedId: QrTokenRequest['methodId']
+): Promise<string | null> {
+  if (!requestedId) {
+    return findDefaultMethodId(tables, userId);
+  }
+  throwIfError(
+    findMethodError(await getMethod(tables, userId, requestedId), {
+      context: 'parking',
+      netYen: null,
+      limits: config.methodLimits,
+      now: clock.now(),
+    })
+  );
+  return requestedId;
+}
+
 function issueFirstToken(
-  { store, clock, config }: ServerContext,
+  context: ServerContext,
   { userId, credentialId }: UserCaller,
-  { methodId, ticketIds }: QrTokenRequest,
+  { methodId: requestedId, ticketIds }: QrTokenRequest,
   position: Coordinates | null
 ): Promise<QrToken> {
+  const { store, clock, config } = context;
   return store.runTransaction(async (transaction) => {
-    const [, method] = await Promise.all([
+    const [, methodId] = await Promise.all([
       lockUser(transaction, userId),
-      methodId
-        ? getMethod(transaction, userId, methodId)
-        : findDefaultMethod(transaction, userId),
+      resolveMethodId(context, transaction, userId, requestedId),
     ]);
     const now = clock.now();
-    if (method && methodId) {
-      throwIfError(
-        findMethodError(method, {
-          context: 'parking',
-          netYen: null,
-          limits: config.methodLimits,
-          now,
-        })
-      );
-    }
     await getUsableTickets(
       transaction,
       { userId, ticketIds, ticketCodes: [] },
       now
     );
     const series = createSeriesRow(
-      {
-        userId,
-        authSessionId: credentialId,
-        methodId: method?.id ?? null,
-        ticketIds,
-      },
+      { userId, authSessionId: credentialId, methodId, ticketIds },
       now
     );
     const [, token] = await Promise.all([
