@@ -1,5 +1,6 @@
 import { ERRORS } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { openSettings } from '../settings/openSettings';
 import { FULL_MEMBER, LIGHT_USER } from '../support/entities';
 import { applyChange, fillField, press } from '../support/renderApp';
@@ -50,7 +51,7 @@ test('an upgrade whose response was lost still shows in Settings', async () => {
   });
 
   await press('Back');
-  await press('Discard');
+  await pressGuardedButton('Discard');
 
   expect(screen.getByText('Full member')).toBeOnTheScreen();
 });

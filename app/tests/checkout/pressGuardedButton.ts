@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/checkout/components/DoubleTapGuard';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/common/DoubleTapGuard';
 import { advanceTime, press } from '../support/renderApp';
 
 export async function pressGuardedButton(name) {

@@ -1,6 +1,7 @@
 import { ERRORS, PAYMENT_RETURN_LINK } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
 import { ConnectionError } from '../../src/services/RequestError';
+import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { buildList, buildMethod } from '../support/entities';
 import {
   advanceTime,
@@ -100,7 +101,7 @@ test('a card whose registration response was lost is listed', async () => {
 
   await press('Add card');
   await press('Back');
-  await press('Discard');
+  await pressGuardedButton('Discard');
 
   expect(screen.getByText('Expires 12/30')).toBeOnTheScreen();
 });
@@ -122,7 +123,7 @@ test('Back asks before it discards typed card details', async () => {
   expect(screen.getByLabelText('Expiry')).toHaveDisplayValue('12/30');
 
   await press('Back');
-  await press('Discard');
+  await pressGuardedButton('Discard');
   expect(screen.queryByLabelText('Expiry')).toBeNull();
 });
 

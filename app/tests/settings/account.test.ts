@@ -1,7 +1,19 @@
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { LIGHT_USER } from '../support/entities';
-import { applyChange, fillField, press } from '../support/renderApp';
+import {
+  advanceTime,
+  applyChange,
+  fillField,
+  press,
+} from '../support/renderApp';
 import { openSettings } from './openSettings';
+
+function openDeletionDialog(deleteMe) {
+  return openSettings(['Delete account', 'Delete account'], {
+    handlers: { deleteMe },
+  });
+}
 
 test('a failed profile save keeps the input, and a successful one shows in Settings', async () => {
   const { api } = await openSettings([/Profile/], {
@@ -38,12 +50,12 @@ test('the chosen language survives a relaunch, and can follow the device again',
 
 test('signing out works offline and leaves no account data in storage', async () => {
   const { device, storage } = await openSettings(['Sign out']);
-  await applyChange(() => jest.advanceTimersByTimeAsync(2000));
+  await advanceTime(2000);
   expect([...storage.values()].join()).toContain('4242');
   await applyChange(() => device.update({ isOnline: false }));
 
   await press('Sign out');
-  await applyChange(() => jest.advanceTimersByTimeAsync(2000));
+  await advanceTime(2000);
 
   expect(screen.getByText('Browse map')).toBeOnTheScreen();
   expect([...storage.values()].join()).not.toMatch(
@@ -64,30 +76,38 @@ test('deletion is not offered until its consequences are loaded', async () => {
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeEnabled();
 });
 
+test('a double tap on Delete account does not confirm the deletion', async () => {
+  const { api } = await openDeletionDialog();
+
+  await press('Delete permanently');
+
+  expect(api.listRequests('deleteMe')).toEqual([]);
+});
+
 test('a refused deletion is explained and keeps the user signed in', async () => {
-  await openSettings(
-    ['Delete account', 'Delete account', 'Delete permanently'],
-    {
-      handlers: { deleteMe: () => 'deletion_blocked_by_payment' },
-    }
-  );
+  await openDeletionDialog(() => 'deletion_blocked_by_payment');
+
+  await pressGuardedButton('Delete permanently');
 
   expect(screen.getByText(/while a payment is pending/)).toBeOnTheScreen();
   expect(screen.queryByText('Browse map')).toBeNull();
 });
 
+test('a deletion with a revoked token is not reported as done', async () => {
+  await openDeletionDialog(() => 'unauthenticated');
+
+  await pressGuardedButton('Delete permanently');
+
+  expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
+});
+
 test('a deletion whose response was lost is reported once the token is rejected', async () => {
-  await openSettings(
-    ['Delete account', 'Delete account', 'Delete permanently'],
-    {
-      handlers: {
-        deleteMe(_request, api) {
-          api.handlers.getMe = () => 'unauthenticated';
-          throw new TypeError('Network request failed');
-        },
-      },
-    }
-  );
+  await openDeletionDialog((_request, api) => {
+    api.handlers.getMe = () => 'unauthenticated';
+    throw new TypeError('Network request failed');
+  });
+
+  await pressGuardedButton('Delete permanently');
 
   expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
 });

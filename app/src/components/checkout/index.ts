@@ -3,7 +3,6 @@ import { PaymentRecovery } from './components/PaymentRecovery';
 import { PaymentResultScreen } from './PaymentResultScreen';
 
 export { ActionPage } from './components/ActionPage';
-export { DoubleTapGuard } from './components/DoubleTapGuard';
 export { FeeLineItems } from './components/FeeLineItems';
 export { LoadingScreen } from './components/LoadingScreen';
 export { MethodBadge } from './components/MethodBadge';

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface Props {
   title: string;
@@ -33,6 +34,7 @@ export function ConfirmDialog({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const ConfirmGuard = isDestructive ? DoubleTapGuard : Fragment;
   return (
     <Dialog
       title={title}
@@ -41,13 +43,15 @@ export function ConfirmDialog({
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            needsConnection={needsConnection}
-            isLoading={isLoading}
-            onPress={onConfirm}
-          />
+          <ConfirmGuard>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              needsConnection={needsConnection}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+          </ConfirmGuard>
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="secondary"

@@ -10,6 +10,7 @@ export { ConfirmDialog } from './ConfirmDialog';
 export { DetailRow } from './DetailRow';
 export { Dialog } from './Dialog';
 export { DiscardGuard } from './DiscardGuard';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { FormField } from './FormField';
 export { IconButton } from './IconButton';

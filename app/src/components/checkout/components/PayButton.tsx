@@ -2,9 +2,8 @@ import { formatYen } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { Button } from '../../common';
+import { Button, DoubleTapGuard } from '../../common';
 import type { MethodSelection } from '../hooks/useMethodSelection';
-import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface Props {
   selection: MethodSelection;

@@ -5,8 +5,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { DoubleTapGuard } from '../../checkout';
-import { AppText, Button, Dialog, ErrorBanner } from '../../common';
+import {
+  AppText,
+  Button,
+  Dialog,
+  DoubleTapGuard,
+  ErrorBanner,
+} from '../../common';
 
 interface Props {
   method: PaymentMethod;

@@ -7,9 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { usePointsSummary } from '../../../../hooks/usePointsSummary';
-import { Button, ListGroup, ListRow, Screen } from '../../../common';
+import {
+  Button,
+  DoubleTapGuard,
+  ListGroup,
+  ListRow,
+  Screen,
+} from '../../../common';
 import { ReminderOffer } from '../../../reminders';
-import { DoubleTapGuard } from '../DoubleTapGuard';
 import { CashierPanel } from './CashierPanel';
 import { ExitDeadlineBanner } from './ExitDeadlineBanner';
 import { PaymentDetails } from './PaymentDetails';

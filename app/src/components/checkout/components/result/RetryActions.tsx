@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../common';
-import { DoubleTapGuard } from '../DoubleTapGuard';
+import { Button, DoubleTapGuard } from '../../../common';
 
 export interface RetryActionsProps {
   onRetry(): void;

@@ -2,8 +2,14 @@ import { formatYen, type Reservation } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../../hooks/useFormatter';
-import { DoubleTapGuard } from '../../../checkout';
-import { AppText, Banner, Button, Dialog, ErrorBanner } from '../../../common';
+import {
+  AppText,
+  Banner,
+  Button,
+  Dialog,
+  DoubleTapGuard,
+  ErrorBanner,
+} from '../../../common';
 import { useCancellation } from '../../hooks/useCancellation';
 import { formatWindowTimes } from '../../utils/formatWindowTimes';
 

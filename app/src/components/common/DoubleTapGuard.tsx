@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
+import { spacing } from '../../theme';
 
 export const DOUBLE_TAP_INTERVAL_MS = 500;
 
