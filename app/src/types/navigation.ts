@@ -27,6 +27,8 @@ export type RootStackParamList = {
     paymentId: string;
     ticketIds?: string[];
     presetAmountYen?: number;
+    /** Result covers a screen that did not start the payment, and Done returns to it. */
+    isInterruption?: boolean;
   };
   PointsHistory: undefined;
   Benefits: undefined;
@@ -41,7 +43,8 @@ export type RootStackParamList = {
     methodId?: string;
     ticketIds?: string[];
   };
-  ScanCode: undefined;
+  /** isForShop leaves out stall entry. */
+  ScanCode: { isForShop: boolean } | undefined;
   /** presetAmountYen comes from the shop's code and is fixed; typedAmountYen refills the field on Retry. */
   ShopPayment: {
     shopId: string;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openQrScreen } from '../machinePayment/openQrScreen';
 import { buildList, buildTicket } from '../support/entities';
-import { press, setForeground } from '../support/renderApp';
+import { applyChange, press, setForeground } from '../support/renderApp';
 
 function openWithTickets(tickets) {
   return openQrScreen({ handlers: { listTickets: () => buildList(tickets) } });
@@ -33,5 +33,18 @@ test('a ticket that only the cached list lacked is not selected', async () => {
   await press('Show QR');
 
   expect(screen.getByText('No ticket selected')).toBeOnTheScreen();
+  expect(screen.getByText(/2 available/)).toBeOnTheScreen();
+});
+
+test('a ticket that only the cached list lacked is not selected after a failed refetch either', async () => {
+  const tickets = [buildTicket()];
+  const { device } = await openWithTickets(tickets);
+  await press('Back');
+  tickets.push(buildTicket({ id: 'ticket-2' }));
+
+  await applyChange(() => device.update({ isOnline: false }));
+  await press('Show QR');
+  await applyChange(() => device.update({ isOnline: true }));
+
   expect(screen.getByText(/2 available/)).toBeOnTheScreen();
 });

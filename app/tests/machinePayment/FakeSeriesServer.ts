@@ -14,6 +14,11 @@ export class FakeSeriesServer {
   }
 
   issueToken(body, nowMs) {
+    if (!body.seriesId) {
+      this.seriesById.forEach((earlierSeries) => {
+        earlierSeries.endedAt ??= toIsoTimestamp(nowMs);
+      });
+    }
     const seriesId = body.seriesId ?? `series${this.seriesById.size + 1}`;
     const series = this.seriesById.get(seriesId) ?? {
       body,

@@ -2,8 +2,13 @@ import { MINUTE_MS } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
 import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import { suspendApp } from '../parking/suspendApp';
-import { buildPayment } from '../support/entities';
-import { advanceTime, applyChange, press } from '../support/renderApp';
+import { buildList, buildPayment, buildTicket } from '../support/entities';
+import {
+  advanceTime,
+  applyChange,
+  fillField,
+  press,
+} from '../support/renderApp';
 import { getDisplayedPayload, openQrScreen } from './openQrScreen';
 
 const PENDING_FIELDS = {
@@ -19,6 +24,8 @@ const REVERSED_FIELDS = {
   reversalReason: 'machine',
   exitDeadline: null,
 };
+
+const UNPAID_SESSION = { status: 'quoted', endedAt: null };
 
 function countPaidResults() {
   return screen.queryAllByText('Paid', { includeHiddenElements: true }).length;
@@ -162,36 +169,112 @@ test('a tap just after Result appears does not close it', async () => {
   expect(countPaidResults()).toBe(1);
 });
 
-test('a machine reversal after Done opens Result again, once', async () => {
-  const app = await openQrScreen();
-  await publishPayment(app);
-  await pressGuardedButton('Done');
-
-  await publishPayment(app, REVERSED_FIELDS);
-  await publishPayment(app, REVERSED_FIELDS);
-  expect(screen.getByText(/fee is still unpaid/)).toBeOnTheScreen();
-
-  await pressGuardedButton('Close');
-  await publishPayment(app, REVERSED_FIELDS);
-  expect(screen.queryByText('Payment reversed')).toBeNull();
-});
-
-test.each([
-  [14, 1],
-  [16, 0],
-])(
-  'a reconnection %i minutes after a missed reversal opens %i Result screens',
-  async (elapsedMinutes, expectedCount) => {
-    const app = await openQrScreen();
+describe('a machine reversal after Done', () => {
+  async function payAndPressDone(session = UNPAID_SESSION) {
+    const app = await openQrScreen({ handlers: { getSession: () => session } });
     await publishPayment(app);
     await pressGuardedButton('Done');
+    return app;
+  }
+
+  test.each([
+    ['payment:update', (app) => publishPayment(app, REVERSED_FIELDS)],
+    ['the next poll', () => advanceTime(3000)],
+    ['a resume after exitDeadline', () => suspendApp(20 * MINUTE_MS)],
+    ['the next launch', (app) => app.relaunch()],
+  ])('opens Result once, on %s', async (_trigger, runTrigger) => {
+    const app = await payAndPressDone();
     app.seriesServer.getLatestSeries().payment = buildPayment(REVERSED_FIELDS);
 
-    await suspendApp(elapsedMinutes * MINUTE_MS);
-    await applyChange(() => app.liveUpdates.setConnected(true));
+    await runTrigger(app);
+    expect(screen.getByText(/fee is still unpaid/)).toBeOnTheScreen();
 
-    expect(screen.queryAllByText('Payment reversed')).toHaveLength(
-      expectedCount
-    );
-  }
-);
+    await pressGuardedButton('Close');
+    await runTrigger(app);
+    expect(screen.queryByText('Payment reversed')).toBeNull();
+  });
+
+  test.each([
+    { status: 'paying' },
+    { status: 'paid' },
+    { endedAt: '2027-02-01T05:22:00.000Z' },
+  ])('opens nothing once the parking session has %j', async (fields) => {
+    const { api, seriesServer } = await payAndPressDone({
+      ...UNPAID_SESSION,
+      ...fields,
+    });
+    seriesServer.getLatestSeries().payment = buildPayment(REVERSED_FIELDS);
+
+    await advanceTime(6500);
+
+    expect(screen.queryByText('Payment reversed')).toBeNull();
+    expect(api.listRequests('getSession')).toHaveLength(1);
+  });
+
+  test('is not polled for after exitDeadline', async () => {
+    const { api } = await payAndPressDone();
+    await suspendApp(15 * MINUTE_MS);
+    const requestCount = api.listRequests('getPayment').length;
+
+    await advanceTime(3500);
+
+    expect(api.listRequests('getPayment')).toHaveLength(requestCount);
+    expect(countPaidResults()).toBe(0);
+  });
+});
+
+test('an outcome that interrupts Shop pay returns to its typed amount', async () => {
+  const app = await openQrScreen({
+    handlers: { getShop: ({ params }) => ({ id: params.id, name: 'Tsubame' }) },
+  });
+  await publishPayment(app, {
+    ...PENDING_FIELDS,
+    createdAt: '2027-02-01T05:19:00.000Z',
+  });
+  await press('Close and tell me later');
+  await applyChange(() =>
+    app.device.incomingLinks.emit('komadome://shop/tsubame')
+  );
+  await fillField('Amount (yen)', '980');
+
+  await publishPayment(app);
+  await advanceTime(3000);
+  await pressGuardedButton('Done');
+
+  expect(screen.getByRole('button', { name: 'Pay ¥980' })).toBeEnabled();
+});
+
+test('Retry after a cancelled approval starts no series without the ticket', async () => {
+  const ticket = buildTicket();
+  const app = await openQrScreen({
+    handlers: { listTickets: () => buildList([ticket]) },
+  });
+  await press(/No ticket selected/);
+  await press(/¥300 off/, 'checkbox');
+  await press('Done');
+  // The refetched tickets arrive before the poll that opens Result.
+  ticket.status = 'applied';
+  app.api.handlers.getTokenSeries = async ({ params }) => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return app.seriesServer.describeSeries(params.id);
+  };
+  const scannedSeries = app.seriesServer.getLatestSeries();
+  await publishPayment(app, { ...PENDING_FIELDS, status: 'authorising' });
+  await advanceTime(100);
+  ticket.status = 'unused';
+  scannedSeries.payment = buildPayment({
+    ...PENDING_FIELDS,
+    status: 'failed',
+    failureCode: 'payment_cancelled',
+  });
+  await advanceTime(3000);
+  const seriesCount = app.seriesServer.seriesById.size;
+
+  await pressGuardedButton('Retry');
+
+  expect(
+    [...app.seriesServer.seriesById.values()]
+      .slice(seriesCount)
+      .map(({ body }) => body.ticketIds)
+  ).toEqual([[ticket.id]]);
+});

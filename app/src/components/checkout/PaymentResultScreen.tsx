@@ -15,7 +15,7 @@ export function PaymentResultScreen({
   route,
 }: ScreenProps<'PaymentResult'>): ReactNode {
   const { t } = useTranslation();
-  const { paymentId } = route.params;
+  const { paymentId, isInterruption } = route.params;
   const { data: payment, error, refetch } = usePaymentStatus(paymentId);
 
   if (!payment) {
@@ -30,10 +30,15 @@ export function PaymentResultScreen({
 
   const onRetry = (): void =>
     navigation.dispatch(buildRetryAction(payment, route.params));
-  const onDone = (): void =>
-    payment.context === 'reservation'
-      ? navigation.popTo('Reservations')
-      : navigation.popTo('Tabs', { screen: 'Home' });
+  const onDone = (): void => {
+    if (isInterruption) {
+      navigation.goBack();
+    } else if (payment.context === 'reservation') {
+      navigation.popTo('Reservations');
+    } else {
+      navigation.popTo('Tabs', { screen: 'Home' });
+    }
+  };
 
   if (payment.reversalReason) {
     return (

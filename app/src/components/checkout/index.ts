@@ -29,6 +29,7 @@ export {
   type PaymentSubmission,
 } from './hooks/usePaymentSubmission';
 export {
+  useTickets,
   useTicketSelection,
   type TicketSelection,
 } from './hooks/useTicketSelection';

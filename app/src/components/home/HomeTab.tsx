@@ -10,7 +10,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePointsSummary } from '../../hooks/usePointsSummary';
 import { useAuth } from '../../providers/AuthProvider';
-import { usePaymentMethods } from '../checkout';
+import { usePaymentMethods, useTickets } from '../checkout';
 import {
   Banner,
   Chip,
@@ -37,8 +37,9 @@ export function HomeTab(): ReactNode {
   const sessions = useTrackedSessions();
   const [mainSession, ...otherSessions] = sessions.data?.items ?? [];
   const isFirstLoad = sessions.isPending && !sessions.isFetched;
-  // Loaded ahead, so that a payment screen needs only its token or quote.
+  // Loaded ahead and kept current, so that a payment screen needs only its token or quote.
   usePaymentMethods();
+  useTickets();
   useClientConfig();
 
   return (
@@ -78,7 +79,7 @@ export function HomeTab(): ReactNode {
             icon={Store}
             title={t('home.shop.title')}
             subtitle={t('home.shop.hint')}
-            onPress={() => navigation.navigate('ScanCode')}
+            onPress={() => navigation.navigate('ScanCode', { isForShop: true })}
           />
         </ListGroup>
       )}

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import {
   POLL_INTERVAL_MS,
   useInvalidateRoutes,
@@ -7,25 +7,24 @@ import {
 import { useLiveEvent } from '../../../hooks/useLiveEvent';
 import { useAuth } from '../../../providers/AuthProvider';
 import { useServices } from '../../../providers/ServicesContext';
-import { useMachineReversal } from '../hooks/useMachineReversal';
 import { PAYMENT_DEPENDENT_ROUTES } from '../utils/paymentRoutes';
 import { recoverPayments } from '../utils/recoverPayments';
 import { usePaymentTracker } from './PaymentTrackerProvider';
 
-/** Finds payments that no screen is watching (at launch, on resume and after a lost response) and keeps their queries current. */
+/** Finds payments that no screen is watching (at launch, on resume, after a lost response and after Done) and keeps their queries current. */
 export function PaymentRecovery(): null {
-  const { apiClient } = useServices();
+  const { apiClient, serverClock } = useServices();
   const { user } = useAuth();
   const tracker = usePaymentTracker();
   const invalidateRoutes = useInvalidateRoutes();
-  const [lookupCounts] = useState(() => new Map<string, number>());
 
   const { refetch } = useQuery({
     queryKey: ['paymentRecovery', user?.id],
-    queryFn: () => recoverPayments(apiClient, tracker, lookupCounts),
+    queryFn: () =>
+      recoverPayments({ apiClient, tracker, startMs: serverClock.getTimeMs() }),
     enabled: user !== null,
     refetchInterval: ({ state }) =>
-      state.data === 0 && !state.error ? false : POLL_INTERVAL_MS,
+      state.data || state.error ? POLL_INTERVAL_MS : false,
   });
   useEffect(
     () => tracker.releases.subscribe(() => refetch()),
@@ -33,12 +32,12 @@ export function PaymentRecovery(): null {
   );
 
   useLiveEvent('payment:update', ({ status }) => {
+    void refetch();
     invalidateRoutes(
       'getPayment',
       ...(status === 'pending' ? [] : PAYMENT_DEPENDENT_ROUTES)
     );
   });
   useLiveEvent('connect', () => invalidateRoutes('getPayment', 'listSessions'));
-  useMachineReversal();
   return null;
 }

@@ -44,14 +44,18 @@ export function PaymentTrackerProvider({
             route?.name === 'ShopPayment'
               ? route.params.presetAmountYen
               : undefined;
-          const openScreen = PAYING_SCREENS.includes(route?.name ?? '')
-            ? StackActions.replace
-            : StackActions.push;
+          const isInterruption = !PAYING_SCREENS[payment.context].includes(
+            route?.name
+          );
+          const openScreen = isInterruption
+            ? StackActions.push
+            : StackActions.replace;
           navigationRef.dispatch(
             openScreen('PaymentResult', {
               paymentId: payment.id,
               ticketIds,
               presetAmountYen,
+              isInterruption,
             })
           );
         }

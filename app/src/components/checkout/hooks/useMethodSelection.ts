@@ -45,14 +45,10 @@ export function useMethodSelection(
   const { serverClock } = useServices();
   const limits = useClientConfig()?.methodLimits;
   const query = usePaymentMethods();
-  const methods = query.data?.items;
   const [selectedId, selectMethod] = useState(initialMethodId);
-  // A cached list may lack a method from another device, which must not replace the default.
-  useAddedItem(query.isFetchedAfterMount ? methods : undefined, ({ id }) =>
-    selectMethod(id)
-  );
+  useAddedItem(query, ({ id }) => selectMethod(id));
 
-  const options = (methods ?? [])
+  const options = (query.data?.items ?? [])
     .filter((method) => isBrandAccepted(method, context))
     .map((method) => ({
       method,

@@ -1,6 +1,6 @@
 import { isPaymentUnfinished, type Payment } from '@komadome/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import {
   POLL_INTERVAL_MS,
   useApiQuery,
@@ -24,11 +24,14 @@ export function usePaymentStatus(paymentId: string): UseQueryResult<Payment> {
   const hasOutcome =
     payment !== undefined &&
     (!isPaymentUnfinished(payment) || payment.reversedAt !== null);
+  const isReversible =
+    payment?.channel === 'machine' &&
+    payment.status === 'succeeded' &&
+    payment.reversedAt === null;
 
-  const getPayment = useEffectEvent(() => payment);
   useEffect(() => {
     tracker.holdPayment(paymentId);
-    return () => tracker.releasePayment(paymentId, getPayment());
+    return () => tracker.releaseReference(paymentId);
   }, [tracker, paymentId]);
 
   useEffect(() => {
@@ -38,10 +41,12 @@ export function usePaymentStatus(paymentId: string): UseQueryResult<Payment> {
   }, [invalidateRoutes, hasOutcome, payment?.reversedAt]);
 
   useEffect(() => {
-    if (hasOutcome && isActive) {
+    if (isReversible && isActive) {
+      void tracker.holdReference({ kind: 'reversiblePayment', id: paymentId });
+    } else if (hasOutcome && isActive) {
       tracker.deleteReference(paymentId);
     }
-  }, [tracker, paymentId, hasOutcome, isActive]);
+  }, [tracker, paymentId, hasOutcome, isReversible, isActive]);
 
   return query;
 }

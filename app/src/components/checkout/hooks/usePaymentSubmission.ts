@@ -22,9 +22,9 @@ export function usePaymentSubmission(): PaymentSubmission {
   const invalidateRoutes = useInvalidateRoutes();
   const screenKey = useRef(uuid.v4());
 
-  /** Takes over the key of an earlier screen's request while its outcome is unknown. */
+  /** Takes over the key of an earlier screen's request while it is in flight or its outcome is unknown. */
   async function getScreenKey(): Promise<string> {
-    const references = await tracker.listReleasedReferences();
+    const references = await tracker.listReferences();
     const unresolved = references.find(
       ({ kind, id }) => kind === 'idempotencyKey' && uuid.validate(id)
     );
@@ -41,12 +41,12 @@ export function usePaymentSubmission(): PaymentSubmission {
       await tracker.holdReference({
         kind: 'idempotencyKey',
         id: idempotencyKey,
+        ticketIds: isParking ? order.ticketIds : undefined,
       });
       try {
         tracker.presentPayment(
           idempotencyKey,
-          await paymentGateway.pay(order, idempotencyKey),
-          isParking ? order.ticketIds : undefined
+          await paymentGateway.pay(order, idempotencyKey)
         );
       } catch (error) {
         // Either code can hide a payment that an earlier attempt made.

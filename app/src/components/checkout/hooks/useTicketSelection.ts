@@ -1,10 +1,12 @@
 import {
   findTicketSelectionError,
   MAX_TICKETS_PER_PAYMENT,
+  type Page,
   type Ticket,
 } from '@komadome/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery, type ApiQueryOptions } from '../../../hooks/useApiQuery';
 import { useAuth } from '../../../providers/AuthProvider';
 import { PERSISTED_QUERY_OPTIONS } from '../../../providers/QueryProvider';
 import { useServices } from '../../../providers/ServicesContext';
@@ -29,20 +31,27 @@ export interface TicketSelection {
   toggleTicket(ticketId: string): void;
 }
 
+/** Cached across launches, so that a ticket's code shows offline. Sends no request for a light user. */
+export function useTickets(
+  options?: ApiQueryOptions<'listTickets'>
+): UseQueryResult<Page<Ticket>> {
+  const enabled = useAuth().user?.tier === 'full';
+  return useApiQuery(
+    'listTickets',
+    {},
+    { ...PERSISTED_QUERY_OPTIONS, enabled, ...options }
+  );
+}
+
 /** A usable ticket that the user adds meanwhile is selected, and one that can no longer be used drops out of selectedTickets. */
 export function useTicketSelection(
   initialTicketIds: string[] = []
 ): TicketSelection {
   const { serverClock } = useServices();
-  const isAvailable = useAuth().user?.tier === 'full';
-  const { data, error, isLoading, isFetchedAfterMount } = useApiQuery(
-    'listTickets',
-    {},
-    { ...PERSISTED_QUERY_OPTIONS, enabled: isAvailable }
-  );
+  const query = useTickets();
   const [chosenIds, setChosenIds] = useState(initialTicketIds);
 
-  const candidates = (data?.items ?? [])
+  const candidates = (query.data?.items ?? [])
     .filter((ticket) => ticket.status === 'unused')
     .map((ticket) => ({
       ticket,
@@ -64,8 +73,7 @@ export function useTicketSelection(
     };
   });
 
-  // A cached list may lack an older ticket, which must not be spent unasked.
-  useAddedItem(isFetchedAfterMount ? data?.items : undefined, ({ id }) => {
+  useAddedItem(query, ({ id }) => {
     if (
       options.some(({ ticket, isDisabled }) => ticket.id === id && !isDisabled)
     ) {
@@ -74,9 +82,9 @@ export function useTicketSelection(
   });
 
   return {
-    isAvailable,
-    isLoading,
-    error: data ? null : error,
+    isAvailable: query.isEnabled,
+    isLoading: query.isLoading,
+    error: query.data ? null : query.error,
     selectedTickets,
     options,
     toggleTicket: (ticketId) =>

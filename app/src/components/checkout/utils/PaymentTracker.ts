@@ -5,10 +5,13 @@ import {
 } from '../../../services/OfflineCache';
 import { Emitter } from '../../../utils/Emitter';
 
-/** Something that may have led to a payment whose result the user has not seen. */
+/** Something that may lead to a payment result that the user has not seen. */
 export interface PaymentReference {
-  kind: 'series' | 'idempotencyKey' | 'payment';
+  /** The user has seen the success of a reversiblePayment, but the machine can still reverse it. */
+  kind: 'series' | 'idempotencyKey' | 'payment' | 'reversiblePayment';
   id: string;
+  /** The selected tickets, which Retry restores. */
+  ticketIds?: string[];
 }
 
 /**
@@ -17,8 +20,6 @@ export interface PaymentReference {
  */
 export class PaymentTracker {
   readonly releases = new Emitter();
-  /** The payment of the last closed Result screen, until another Result opens. */
-  private dismissedPayment: Payment | undefined;
   private readonly references = new Map<string, PaymentReference>();
   private readonly heldIds = new Set<string>();
   private readonly presentedPaymentIds = new Set<string>();
@@ -48,23 +49,12 @@ export class PaymentTracker {
   }
 
   /** Records that a Result screen shows paymentId. */
-  holdPayment(paymentId: string): void {
-    void this.holdReference({ kind: 'payment', id: paymentId });
-    this.presentedPaymentIds.add(paymentId);
-    this.dismissedPayment = undefined;
-  }
-
-  /** Records that the Result screen closed. lastShownPayment is undefined when it never loaded. */
-  releasePayment(
+  holdPayment(
     paymentId: string,
-    lastShownPayment: Payment | undefined
+    ticketIds = this.references.get(paymentId)?.ticketIds
   ): void {
-    this.dismissedPayment = lastShownPayment;
-    this.releaseReference(paymentId);
-  }
-
-  getDismissedPayment(): Payment | undefined {
-    return this.dismissedPayment;
+    void this.holdReference({ kind: 'payment', id: paymentId, ticketIds });
+    this.presentedPaymentIds.add(paymentId);
   }
 
   releaseReference(id: string): void {
@@ -81,36 +71,29 @@ export class PaymentTracker {
     return wasTracked;
   }
 
-  isHeld(id: string): boolean {
-    return this.heldIds.has(id);
+  /** Returns false while a screen holds reference, and once it has been deleted or replaced. */
+  isReleased(reference: PaymentReference): boolean {
+    return (
+      this.references.get(reference.id) === reference &&
+      !this.heldIds.has(reference.id)
+    );
   }
 
   wasPresented(paymentId: string): boolean {
     return this.presentedPaymentIds.has(paymentId);
   }
 
-  async listReleasedReferences(): Promise<PaymentReference[]> {
+  async listReferences(): Promise<PaymentReference[]> {
     await this.restoration;
-    return [...this.references.values()].filter(({ id }) => !this.isHeld(id));
+    return [...this.references.values()];
   }
 
-  /** Opens the Result screen. Only the first call for a referenceId has any effect. */
-  presentPayment(
-    referenceId: string,
-    payment: Payment,
-    ticketIds?: string[]
-  ): void {
-    if (this.deleteReference(referenceId)) {
-      this.holdPayment(payment.id);
+  /** Opens the Result screen. A repeated call has no effect until referenceId is held again. */
+  presentPayment(referenceId: string, payment: Payment): void {
+    const ticketIds = this.references.get(referenceId)?.ticketIds;
+    if (this.deleteReference(referenceId) || !this.wasPresented(payment.id)) {
+      this.holdPayment(payment.id, ticketIds);
       this.openResult(payment, ticketIds);
-    }
-  }
-
-  /** Opens the Result screen of the dismissed payment again. Only the first call has any effect. */
-  reopenResult(payment: Payment): void {
-    if (payment.id === this.dismissedPayment?.id) {
-      this.holdPayment(payment.id);
-      this.openResult(payment);
     }
   }
 

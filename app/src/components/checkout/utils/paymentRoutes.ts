@@ -1,4 +1,4 @@
-import type { Payment, RouteName } from '@komadome/core';
+import type { Payment, PaymentContext, RouteName } from '@komadome/core';
 import { StackActions, type StackActionType } from '@react-navigation/native';
 import type { RootStackParamList, ScreenName } from '../../../types/navigation';
 
@@ -18,12 +18,11 @@ export const PAYMENT_DEPENDENT_ROUTES: RouteName[] = [
 ];
 
 /** Result replaces these screens, so that going back can never pay again. */
-export const PAYING_SCREENS: string[] = [
-  'MachinePayment',
-  'PayParking',
-  'ShopPayment',
-  'NewReservation',
-] satisfies ScreenName[];
+export const PAYING_SCREENS: Record<PaymentContext, (string | undefined)[]> = {
+  parking: ['MachinePayment', 'StallEntry', 'PayParking'],
+  shop: ['ShopPayment'],
+  reservation: ['NewReservation'],
+} satisfies Record<PaymentContext, ScreenName[]>;
 
 function replaceWith<Name extends ScreenName>(
   name: Name,

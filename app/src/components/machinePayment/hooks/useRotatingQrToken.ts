@@ -5,7 +5,12 @@ import {
   type ScanRejection,
 } from '@komadome/core';
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { POLL_INTERVAL_MS } from '../../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
@@ -58,6 +63,11 @@ export function useRotatingQrToken(
   const isFocused = useIsFocused();
   const isActive = useIsScreenActive();
   const [restartCount, setRestartCount] = useState(0);
+  // A new series ends the user's others, so an earlier selection's request must not reach the server last.
+  const { mutateAsync: enqueueStart } = useMutation({
+    mutationFn: (start: () => Promise<void>) => start(),
+    scope: { id: 'tokenSeriesStart' },
+  });
 
   const seriesKey =
     isFocused && selection ? JSON.stringify({ selection, restartCount }) : null;
@@ -67,10 +77,11 @@ export function useRotatingQrToken(
         ? new TokenSeriesClient(
             services,
             tracker,
-            JSON.parse(seriesKey).selection
+            JSON.parse(seriesKey).selection,
+            enqueueStart
           )
         : null,
-    [services, tracker, seriesKey]
+    [services, tracker, seriesKey, enqueueStart]
   );
   useEffect(() => () => client?.close(), [client]);
 

@@ -37,7 +37,9 @@ export class TokenSeriesClient {
       'apiClient' | 'serverClock'
     >,
     private readonly tracker: PaymentTracker,
-    private readonly selection: SeriesSelection
+    private readonly selection: SeriesSelection,
+    /** Runs start after the starts of earlier clients have settled. */
+    private readonly enqueueStart: (start: () => Promise<void>) => Promise<void>
   ) {}
 
   /** The first call starts the series. Each later call polls it, and fetches the next token ahead of time. */
@@ -53,7 +55,7 @@ export class TokenSeriesClient {
     }
     const { payment, lastRejection, endedAt } = series;
     if (payment) {
-      this.tracker.presentPayment(seriesId, payment, this.selection.ticketIds);
+      this.tracker.presentPayment(seriesId, payment);
     } else if (!endedAt) {
       await this.fetchSuccessor(seriesId, position, signal);
     }
@@ -94,19 +96,28 @@ export class TokenSeriesClient {
 
   /** A cancelled poll and its replacement share one request, because a second series would end the first. */
   private startSeries(position: Position | null): Promise<void> {
-    this.pendingStart ??= this.requestFirstToken(position).finally(() => {
+    this.pendingStart ??= this.enqueueStart(() =>
+      this.requestFirstToken(position)
+    ).finally(() => {
       this.pendingStart = null;
     });
     return this.pendingStart;
   }
 
   private async requestFirstToken(position: Position | null): Promise<void> {
+    if (this.isClosed) {
+      return;
+    }
     const token = await this.services.apiClient.request('issueQrToken', {
       body: { purpose: 'machinePay', ...this.selection, position },
     });
     const seriesId = String(token.seriesId);
     // The code is not displayed until the series is stored, so that a killed app can always find its payment.
-    await this.tracker.holdReference({ kind: 'series', id: seriesId });
+    await this.tracker.holdReference({
+      kind: 'series',
+      id: seriesId,
+      ticketIds: this.selection.ticketIds,
+    });
     this.seriesId = seriesId;
     this.tokens = [token];
     if (this.isClosed) {

@@ -5,10 +5,10 @@ import {
   type Ticket,
 } from '@komadome/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { POLL_INTERVAL_MS, useApiQuery } from '../../../hooks/useApiQuery';
+import { POLL_INTERVAL_MS } from '../../../hooks/useApiQuery';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useTickingTime } from '../../../hooks/useServerTime';
-import { PERSISTED_QUERY_OPTIONS } from '../../../providers/QueryProvider';
+import { useTickets } from '../../checkout';
 
 export type TicketGroupName = 'current' | 'past';
 
@@ -25,15 +25,10 @@ function isPastTicket({ status }: Ticket): boolean {
 /** Polls while isCodeShown, because a machine can redeem the ticket at any moment. */
 export function useTicketGroups(isCodeShown: boolean): TicketGroups {
   const nowMs = useTickingTime(MINUTE_MS);
-  const query = useApiQuery(
-    'listTickets',
-    {},
-    {
-      ...PERSISTED_QUERY_OPTIONS,
-      enabled: useIsScreenActive(),
-      refetchInterval: isCodeShown && POLL_INTERVAL_MS,
-    }
-  );
+  const query = useTickets({
+    enabled: useIsScreenActive(),
+    refetchInterval: isCodeShown && POLL_INTERVAL_MS,
+  });
   const tickets = (query.data?.items ?? []).map((ticket) => ({
     ...ticket,
     status: getTicketStatus(ticket, nowMs),
