@@ -24,6 +24,11 @@ for (const language of LANGUAGES) {
     const openScanner = () =>
       phone.press(t('home.shortcuts.ScanCode'), { exact: true });
     const secondLot = page.getByRole('radio', { name: /Kyobashi East|京橋東/ });
+    await phone.press(t('home.shop.title'));
+    await expectText(phone, 'scanner.camera.denied.shopMessage');
+    await phone.auditScreen('shop-pay-camera-denied');
+    await phone.press(t('common.back'));
+
     await openScanner();
     await expectText(phone, 'scanner.camera.denied.message');
     await expect(secondLot).toBeVisible();

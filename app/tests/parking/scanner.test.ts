@@ -78,6 +78,25 @@ test('the camera starts only once the user allows it, and a failed camera leaves
   expect(screen.getByLabelText('Stall number')).toBeVisible();
 });
 
+test('Pay at a shop never offers stall entry, and scans once the denied camera is allowed', async () => {
+  const { device } = await renderParkedApp({
+    deviceSettings: { permissions: { camera: 'denied' } },
+    handlers: { getShop: ({ params }) => ({ id: params.id, name: 'Tsubame' }) },
+  });
+  await press(/Pay at a shop/);
+  expect(screen.getByText('Camera access is off')).toBeVisible();
+  expect(screen.queryAllByText(/stall|number|fee/i)).toHaveLength(0);
+
+  await press('Open Settings');
+  expect(device.state.systemSettingsOpenCount).toBe(1);
+  device.setPermission('camera', 'granted');
+  await suspendApp(1000);
+  expect(screen.queryAllByText(/stall/i)).toHaveLength(0);
+
+  await scanFrames('komadome://shop/kissa-tsubame/1250');
+  expect(screen.getByRole('button', { name: 'Pay ¥1,250' })).toBeEnabled();
+});
+
 test('a scanned ticket is claimed after confirmation, and Tickets opens', async () => {
   const { api } = await openScanner({
     handlers: { claimTicket: () => buildTicket() },

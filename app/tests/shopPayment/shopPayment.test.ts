@@ -96,6 +96,7 @@ test('an unknown shop offers another scan', async () => {
   await press('Scan another code');
 
   expect(screen.getByTestId('CodeScannerView')).toBeOnTheScreen();
+  expect(screen.queryByText(/stall/i)).toBeNull();
 });
 
 test('a light user reaches neither the form nor the shop route', async () => {
@@ -166,6 +167,20 @@ test('rescanning after a timeout reuses the unresolved idempotency key', async (
   await pressGuardedButton('Pay ¥1,100');
 
   expect(paymentGateway.calls[1]).toEqual(paymentGateway.calls[0]);
+});
+
+test('rescanning while the request is in flight reuses its idempotency key', async () => {
+  const { device, paymentGateway } = await openShop({ path: '/1100' });
+  paymentGateway.paymentResults.push(new Promise(() => {}), DECLINED_PAYMENT);
+  await pressGuardedButton('Pay ¥1,100');
+
+  await applyChange(() =>
+    device.incomingLinks.emit('komadome://shop/kissa/1100')
+  );
+  await pressGuardedButton('Pay ¥1,100');
+
+  expect(paymentGateway.calls[1]).toEqual(paymentGateway.calls[0]);
+  expect(screen.getByText('Not paid')).toBeOnTheScreen();
 });
 
 test('Back is blocked while the payment request is in flight', async () => {

@@ -8,15 +8,18 @@ import type { ScreenProps } from '../../types/navigation';
 import { AppText, Banner, Button, Screen } from '../common';
 import { NearbyStallEntry } from '../parking';
 import { CameraNotice } from './components/CameraNotice';
+import { ShopCameraNotice } from './components/ShopCameraNotice';
 import { Viewfinder } from './components/Viewfinder';
 import { useCamera } from './hooks/useCamera';
 import { resolveCode, type CodeRejection } from './utils/resolveCode';
 
 export function ScanCodeScreen({
   navigation,
+  route,
 }: ScreenProps<'ScanCode'>): ReactNode {
   const { t } = useTranslation();
   const tier = useAuth().user?.tier ?? 'light';
+  const isForShop = route.params?.isForShop;
   const camera = useCamera();
   const [isTyping, setIsTyping] = useState(false);
   const [rejection, setRejection] = useState<CodeRejection | null>(null);
@@ -33,6 +36,14 @@ export function ScanCodeScreen({
     }
   }
 
+  if (camera.problem && isForShop) {
+    return (
+      <ShopCameraNotice
+        problem={camera.problem}
+        onResolve={camera.resolveProblem}
+      />
+    );
+  }
   if (camera.problem || isTyping) {
     return (
       <NearbyStallEntry title={t('scanner.title')}>
@@ -54,7 +65,7 @@ export function ScanCodeScreen({
   }
   return (
     <Screen
-      title={t('scanner.title')}
+      title={t(isForShop ? 'shopPayment.title' : 'scanner.title')}
       footer={
         <>
           {rejection && (
@@ -63,21 +74,23 @@ export function ScanCodeScreen({
               message={t(`scanner.rejections.${rejection}`)}
             />
           )}
-          <Button
-            label={t('scanner.typeStall')}
-            icon={Keyboard}
-            variant="secondary"
-            onPress={() => {
-              setRejection(null);
-              setIsTyping(true);
-            }}
-          />
+          {!isForShop && (
+            <Button
+              label={t('scanner.typeStall')}
+              icon={Keyboard}
+              variant="secondary"
+              onPress={() => {
+                setRejection(null);
+                setIsTyping(true);
+              }}
+            />
+          )}
         </>
       }
     >
       <Viewfinder camera={camera} onScan={openCode} />
       <AppText isCentered maxFontSizeMultiplier={1.3}>
-        {t(`scanner.instructions.${tier}`)}
+        {t(`scanner.instructions.${isForShop ? 'shop' : tier}`)}
       </AppText>
     </Screen>
   );

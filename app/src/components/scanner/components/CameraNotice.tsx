@@ -1,17 +1,10 @@
-import CameraIcon from 'lucide-react-native/icons/camera';
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { AppText, Button, IconTile, Panel } from '../../common';
 import type { CameraProblem } from '../hooks/useCamera';
-
-const PRESENTATIONS = {
-  undetermined: { icon: CameraIcon, color: 'accent', action: 'scanner.allow' },
-  denied: { icon: CameraOff, color: 'warning', action: 'common.openSettings' },
-  unavailable: { icon: CameraOff, color: 'warning', action: 'common.retry' },
-} as const;
+import { CAMERA_PROBLEMS } from '../utils/cameraProblems';
 
 interface Props {
   problem: CameraProblem;
@@ -20,11 +13,11 @@ interface Props {
 
 export function CameraNotice({ problem, onResolve }: Props): ReactNode {
   const { t } = useTranslation();
-  const { icon, color, action } = PRESENTATIONS[problem];
+  const { icon, tone, actionKey } = CAMERA_PROBLEMS[problem];
   return (
     <Panel isMain>
       <View style={styles.header}>
-        <IconTile icon={icon} color={color} />
+        <IconTile icon={icon} color={tone} />
         <AppText role="heading" isBold style={styles.title}>
           {t(`scanner.camera.${problem}.title`)}
         </AppText>
@@ -32,7 +25,7 @@ export function CameraNotice({ problem, onResolve }: Props): ReactNode {
       <AppText variant="small" color="textSecondary">
         {t(`scanner.camera.${problem}.message`)}
       </AppText>
-      <Button label={t(action)} variant="secondary" onPress={onResolve} />
+      <Button label={t(actionKey)} variant="secondary" onPress={onResolve} />
     </Panel>
   );
 }

@@ -23,7 +23,9 @@ export function UnusableCode({ title, message }: Props): ReactNode {
           icon={ScanLine}
           onPress={() =>
             navigation.dispatch(
-              StackActions.popTo('ScanCode' satisfies ScreenName)
+              StackActions.popTo('ScanCode' satisfies ScreenName, {
+                isForShop: true,
+              })
             )
           }
         />
