@@ -194,3 +194,39 @@ test('a series that the server deleted in the background is replaced on resume',
 
   expect(getDisplayedPayload()).toBe('series2:1');
 });
+
+test('a delayed request for an earlier selection does not end the displayed series', async () => {
+  const tickets = [100, 200].map((valueYen) =>
+    buildTicket({ id: `ticket-${valueYen}`, valueYen })
+  );
+  const { api, seriesServer } = await openQrScreen({
+    handlers: { listTickets: () => buildList(tickets) },
+  });
+  const delaysMs = [1000, 0];
+  api.handlers.issueQrToken = async (request) => {
+    await new Promise((resolve) => setTimeout(resolve, delaysMs.shift()));
+    return seriesServer.handlers.issueQrToken(request, api);
+  };
+
+  await press(/No ticket selected/);
+  await press(/¥100 off/, 'checkbox');
+  await press(/¥200 off/, 'checkbox');
+  await advanceTime(1500);
+
+  const [seriesId] = getDisplayedPayload().split(':');
+  expect(seriesServer.seriesById.get(seriesId)).toMatchObject({
+    endedAt: null,
+    body: { ticketIds: ['ticket-100', 'ticket-200'] },
+  });
+});
+
+test('a light user with approximate location is offered precise location', async () => {
+  const { device } = await openQrScreen({
+    user: LIGHT_USER,
+    deviceSettings: { permissions: { location: 'approximate' } },
+  });
+
+  await press('Turn on precise location');
+
+  expect(device.state.systemSettingsOpenCount).toBe(1);
+});

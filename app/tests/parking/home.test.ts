@@ -1,9 +1,11 @@
 import { MINUTE_MS } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
+import { DEFAULT_POSITION } from '../../../dev/appFakes/FakeDevice';
 import { ProgressBar } from '../../src/components/common';
-import { LIGHT_USER } from '../support/entities';
+import { buildList, LIGHT_USER } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
 import { renderParkedApp } from './FakeStallServer';
+import { ManualGeolocationClient } from './ManualGeolocationClient';
 import { suspendApp } from './suspendApp';
 
 function getProgress() {
@@ -60,6 +62,25 @@ test('Pay nearby offers a retry after an error', async () => {
   await press(/Tap to try again/);
 
   expect(screen.getByText('40 m · ¥220 / 20 min')).toBeVisible();
+});
+
+test('after a long pause, Home does not offer the lots of the earlier position', async () => {
+  const geolocationClient = new ManualGeolocationClient();
+  const { api } = await renderParkedApp({
+    handlers: { listSessions: () => buildList([]) },
+    serviceOverrides: { geolocationClient },
+  });
+  await geolocationClient.reportPosition(DEFAULT_POSITION);
+  await suspendApp(MINUTE_MS / 2);
+  expect(screen.getByText('Enter stall number')).toBeVisible();
+
+  api.handlers.listNearbyLots = () => new Promise(() => {});
+  await suspendApp(10 * MINUTE_MS);
+  expect(screen.queryAllByText('Yaesu 2-chome')).toHaveLength(0);
+
+  await geolocationClient.reportPosition({ ...DEFAULT_POSITION, lat: 35.7 });
+  expect(screen.queryAllByText('Yaesu 2-chome')).toHaveLength(0);
+  expect(screen.getByText('Looking for lots near you…')).toBeVisible();
 });
 
 test('a light user sees no tickets, reservations, shop pay or points', async () => {

@@ -1,9 +1,11 @@
 import { translateErrorCode, MINUTE_MS } from '@komadome/core';
 import { screen, userEvent } from '@testing-library/react-native';
+import { DEFAULT_POSITION } from '../../../dev/appFakes/FakeDevice';
 import { pressGuardedButton } from '../checkout/pressGuardedButton';
-import { buildList, buildTicket } from '../support/entities';
+import { buildList, buildTicket, LIGHT_USER } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
 import { renderParkedApp } from './FakeStallServer';
+import { ManualGeolocationClient } from './ManualGeolocationClient';
 import { suspendApp } from './suspendApp';
 
 async function openPayParking(options) {
@@ -75,6 +77,34 @@ test('Pay now on an outdated Home does not quote the next car in the stall', asy
 
   expect(getErrorText('session_ended')).toBeVisible();
   expect(api.listRequests('createQuote')).toEqual([]);
+});
+
+test('no quote is requested while the parking session cannot be checked', async () => {
+  const { api, stallServer } = await renderParkedApp({
+    handlers: { getSession: () => 'service_unavailable' },
+  });
+  stallServer.recordExit();
+  await press('Pay now');
+  expect(api.listRequests('createQuote')).toEqual([]);
+
+  api.handlers.getSession = stallServer.handlers.getSession;
+  await press('Retry');
+
+  expect(getErrorText('session_ended')).toBeVisible();
+});
+
+test('a light user is not told about the 300 m limit while the first fix is pending', async () => {
+  const geolocationClient = new ManualGeolocationClient();
+  await renderParkedApp({
+    user: LIGHT_USER,
+    launchUrl: 'komadome://stall/yaesu-2/12',
+    serviceOverrides: { geolocationClient },
+  });
+  expect(screen.queryByText(/300 m/)).toBeNull();
+
+  await geolocationClient.reportPosition(DEFAULT_POSITION);
+
+  expect(queryPayButton('¥1,100')).toBeEnabled();
 });
 
 test('a cash payment at the machine removes the Pay button', async () => {

@@ -9,6 +9,7 @@ import {
   AppText,
   Banner,
   ListGroup,
+  LocationAccessButton,
   Panel,
   QrCodeImage,
   Screen,
@@ -29,7 +30,7 @@ export function MachinePaymentScreen({
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const machinePayment = useMachinePayment(route.params);
-  const { token, methods, tickets } = machinePayment;
+  const { token, methods, tickets, devicePosition } = machinePayment;
   const codeSize = Math.floor(
     Math.min(
       Math.min(width, MAX_CONTENT_WIDTH) - 2 * spacing.screen,
@@ -70,8 +71,11 @@ export function MachinePaymentScreen({
         <MethodPicker selection={methods} />
         {tickets.isAvailable && <TicketPicker selection={tickets} />}
       </ListGroup>
-      {machinePayment.isLocationInaccurate && (
+      {devicePosition?.isInaccurate && (
         <Banner tone="warning" message={t('machinePayment.inaccurate')} />
+      )}
+      {token && devicePosition && (
+        <LocationAccessButton permission={devicePosition.permission} />
       )}
     </Screen>
   );

@@ -29,7 +29,7 @@ export function PayParkingScreen({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const checkout = useParkingCheckout(params);
-  const { quote, lotQuery, tickets } = checkout;
+  const { quote, lotQuery, range, tickets } = checkout;
   const lot = lotQuery.data;
   const stallLabel = formatter.formatLotAndStall(
     lot ? formatter.localize(lot.name, lot.nameEn) : '',
@@ -49,7 +49,7 @@ export function PayParkingScreen({
       />
     );
   }
-  if (!quote && checkout.range.disabledReason) {
+  if (!quote && range.disabledReason && !range.isLocating) {
     return <RangeRefusal stallLabel={stallLabel} checkout={checkout} />;
   }
   if (!quote || !lot) {
@@ -72,7 +72,7 @@ export function PayParkingScreen({
       footer={
         <>
           <PayFooter quote={quote} checkout={checkout} />
-          <LocationAccessButton permission={checkout.range.missingPermission} />
+          <LocationAccessButton permission={range.missingPermission} />
         </>
       }
     >

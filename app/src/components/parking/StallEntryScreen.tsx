@@ -1,4 +1,3 @@
-import { isPositionInaccurate } from '@komadome/core';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +17,6 @@ export function StallEntryScreen({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const devicePosition = useDevicePosition();
-  const { position } = devicePosition;
   const {
     data: lot,
     error,
@@ -50,7 +48,7 @@ export function StallEntryScreen({
               subtitle={formatter.localize(lot.address, lot.addressEn)}
             />
           </ListGroup>
-          {position && isPositionInaccurate(position) && <InaccuracyNote />}
+          {devicePosition.isInaccurate && <InaccuracyNote />}
           {stallField}
           <Panel>
             <LotIllustration />

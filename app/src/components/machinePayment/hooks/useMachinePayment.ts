@@ -1,4 +1,3 @@
-import { isPositionInaccurate } from '@komadome/core';
 import {
   useDevicePosition,
   type DevicePosition,
@@ -18,7 +17,6 @@ export interface MachinePayment extends RotatingQrToken {
   tickets: TicketSelection;
   /** null for a full member, who needs no position. */
   devicePosition: DevicePosition | null;
-  isLocationInaccurate: boolean;
   /** There is neither a usable method nor a selected ticket. */
   needsMethod: boolean;
 }
@@ -51,7 +49,6 @@ export function useMachinePayment(
     methods,
     tickets,
     devicePosition: isLightUser ? watchedPosition : null,
-    isLocationInaccurate: position !== null && isPositionInaccurate(position),
     needsMethod: areMethodsLoaded && !canPay,
   };
 }

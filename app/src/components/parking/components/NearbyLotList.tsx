@@ -33,7 +33,7 @@ export function NearbyLotList({
 
   return (
     <>
-      {nearby.isInaccurate && <InaccuracyNote />}
+      {nearby.devicePosition.isInaccurate && <InaccuracyNote />}
       {nearby.lots?.length ? (
         <ListGroup>
           {nearby.lots.map((lot) => (

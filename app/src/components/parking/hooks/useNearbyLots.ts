@@ -1,9 +1,9 @@
 import {
-  isPositionInaccurate,
+  calculateDistanceMeters,
   MINUTE_MS,
+  NEARBY_RADIUS_METERS,
   type RouteResponse,
 } from '@komadome/core';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import {
   useDevicePosition,
@@ -13,7 +13,6 @@ import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 
 export interface NearbyLots {
   devicePosition: DevicePosition;
-  isInaccurate: boolean;
   /** Nearest first. undefined without a position, and until the first response. */
   lots: RouteResponse<'listNearbyLots'>['items'] | undefined;
   error: Error | null;
@@ -38,13 +37,20 @@ export function useNearbyLots(): NearbyLots {
     },
     {
       enabled: useIsScreenActive() && position !== null,
-      placeholderData: keepPreviousData,
+      // The previous list stays while the user walks, but not after a move to another area.
+      placeholderData(previous) {
+        const nearestLot = previous?.items[0];
+        return position &&
+          nearestLot &&
+          calculateDistanceMeters(position, nearestLot) > NEARBY_RADIUS_METERS
+          ? undefined
+          : previous;
+      },
       refetchInterval: MINUTE_MS,
     }
   );
   return {
     devicePosition,
-    isInaccurate: position !== null && isPositionInaccurate(position),
     lots: position ? data?.items : undefined,
     error,
     refetch,

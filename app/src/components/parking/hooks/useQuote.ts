@@ -62,7 +62,8 @@ export function useQuote(
   const { mutate, error, isPending } = useMutation({
     async mutationFn() {
       // A quote is requested by stall, so renewing it after the car left would price the next car.
-      const quotedSession = sessionId && (await refetchSession()).data;
+      const quotedSession =
+        sessionId && (await refetchSession({ throwOnError: true })).data;
       if (quotedSession && findSessionError(quotedSession)) {
         return;
       }
