@@ -51,9 +51,15 @@ export function useInvalidateRoutes(): (...names: RouteName[]) => void {
   const queryClient = useQueryClient();
   return useCallback(
     (...names) =>
-      names.forEach((name) =>
-        queryClient.invalidateQueries({ queryKey: [name] })
-      ),
+      names.forEach((name) => {
+        // Invalidation alone joins a query's first request, whose response may predate the change.
+        void queryClient.cancelQueries({
+          queryKey: [name],
+          type: 'active',
+          predicate: ({ state }) => state.data === undefined,
+        });
+        void queryClient.invalidateQueries({ queryKey: [name] });
+      }),
     [queryClient]
   );
 }

@@ -43,6 +43,24 @@ test('points:update closes the enlarged code and shows the earned points for a w
   expect(screen.getByText('1,322')).toBeOnTheScreen();
 });
 
+test('a points:update during the first request for the balance is not lost', async () => {
+  const { api, liveUpdates } = await launchMemberApp({
+    handlers: {
+      listPoints: () =>
+        new Promise((resolve) =>
+          setTimeout(resolve, 1000, buildList([], { balance: 100 }))
+        ),
+    },
+  });
+  await press('Card', 'tab');
+
+  api.handlers.listPoints = () => buildList([SCAN_ENTRY], { balance: 138 });
+  await applyChange(() => liveUpdates.emit('points:update', { delta: 38 }));
+  await advanceTime(1500);
+
+  expect(screen.getByText('138')).toBeOnTheScreen();
+});
+
 test('polls the balance only while the tab is active and the socket is disconnected', async () => {
   const { api, entries, liveUpdates } = await launchMemberApp();
   async function countPolls() {
