@@ -57,7 +57,8 @@ for (const language of LANGUAGES) {
     await expectText(phone, 'parking.session.labels.paid');
     await phone.auditScreen('home-paid');
 
-    await phone.press(getLotName(lot));
+    // The distance tells the row of Pay nearby from the button that dismisses the session.
+    await phone.press(new RegExp(`^${getLotName(lot)}\\s*\\d+\\sm`));
     await enterStall(phone, '12');
     await expectErrorText(phone, 'session_already_paid');
     await server.advanceClock(16 * 60);

@@ -78,7 +78,7 @@ for (const language of LANGUAGES) {
         ticketCode: await server.issueTicket(),
       })
     );
-    await page.getByRole('checkbox', { name: '¥300' }).check();
+    await expect(page.getByRole('checkbox', { name: '¥300' })).toBeChecked();
     await phone.press(t('checkout.pay.submitFree'));
     await expectText(phone, 'checkout.result.paid');
 

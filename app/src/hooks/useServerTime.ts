@@ -42,13 +42,15 @@ export function useTickingTime(intervalMs: number): number {
   return useServerTime((nowMs) => intervalMs - (nowMs % intervalMs));
 }
 
-/** Returns the number of whole or partial units until deadline, which is 0 from the deadline on. */
-export function useCountdown(deadline: Instant, unitMs = SECOND_MS): number {
+/** Returns the number of whole or partial seconds until deadline, which is 0 from the deadline on. */
+export function useCountdown(deadline: Instant): number {
   const deadlineMs = toEpochMs(deadline);
   const nowMs = useServerTime((timeMs) =>
-    timeMs < deadlineMs ? (deadlineMs - timeMs) % unitMs || unitMs : Infinity
+    timeMs < deadlineMs
+      ? (deadlineMs - timeMs) % SECOND_MS || SECOND_MS
+      : Infinity
   );
-  return Math.max(0, Math.ceil((deadlineMs - nowMs) / unitMs));
+  return Math.max(0, Math.ceil((deadlineMs - nowMs) / SECOND_MS));
 }
 
 /** Renders only when the deadline passes. A null deadline never passes. */

@@ -1,6 +1,7 @@
 import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { ScreenProps } from '../../types/navigation';
 import {
   AppText,
@@ -15,6 +16,10 @@ import {
 } from '../common';
 import { CameraNotice, useCamera, Viewfinder } from '../scanner';
 import { useTicketForm } from './hooks/useTicketForm';
+
+/** Android ignores ascii-capable and would open the kana keyboard. */
+const LATIN_KEYBOARD_TYPE =
+  Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 function TicketScanner({
   onScan,
@@ -76,7 +81,7 @@ export function AddTicketScreen({
         name="ticketCode"
         label={t('tickets.add.label')}
         hint={t('tickets.add.hint')}
-        keyboardType="ascii-capable"
+        keyboardType={LATIN_KEYBOARD_TYPE}
         autoCapitalize="characters"
         autoComplete="off"
         enterKeyHint="done"

@@ -1,7 +1,8 @@
 import Coins from 'lucide-react-native/icons/coins';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { colors, radii, spacing } from '../../../theme';
 import { AppText } from '../../common';
@@ -22,9 +23,7 @@ export function PointsGainBanner({ gain: { delta, entry } }: Props): ReactNode {
       })
     : t('memberCard.earned');
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title} ${message}`);
 
   return (
     <View accessible role="status" style={styles.banner}>

@@ -65,7 +65,6 @@ export function StallForm({
           isProminent
           autoFocus={autoFocus}
           inputMode="numeric"
-          enterKeyHint="go"
           onSubmitEditing={() => form.submitStall()}
         />
       )}

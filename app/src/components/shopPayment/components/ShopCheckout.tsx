@@ -87,7 +87,6 @@ export function ShopCheckout({
             hint={t('shopPayment.amountHint')}
             placeholder="0"
             inputMode="numeric"
-            enterKeyHint="done"
             autoFocus={!initialAmountText}
             readOnly={submission.isPending}
             isProminent

@@ -1,10 +1,9 @@
-import { formatQrPayload, type Ticket } from '@komadome/core';
+import { formatCodeGroups, formatQrPayload, type Ticket } from '@komadome/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCodeDisplay } from '../../../hooks/useCodeDisplay';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { AppText, Dialog, QrCodeImage } from '../../common';
-import { formatTicketCode } from '../utils/formatTicketCode';
 
 /** The content width of a dialog on a 320 pt screen. */
 const CODE_SIZE = 248;
@@ -33,7 +32,7 @@ export function TicketCodeDialog({ ticket, onClose }: Props): ReactNode {
         selectable
         maxFontSizeMultiplier={1.2}
       >
-        {formatTicketCode(ticketCode)}
+        {formatCodeGroups(ticketCode, '-')}
       </AppText>
       <AppText variant="small" color="textSecondary" isCentered>
         {t(ticket.appUsable ? 'tickets.code.appHint' : 'tickets.code.hint')}

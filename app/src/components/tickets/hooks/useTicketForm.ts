@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { parseQrPayload, ROUTES } from '@komadome/core';
+import { formatCodeGroups, parseQrPayload, ROUTES } from '@komadome/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { isRefusal } from '../../../services/RequestError';
 import type { ScreenName } from '../../../types/navigation';
-import { formatTicketCode } from '../utils/formatTicketCode';
 
 /** The screens that show an added ticket. From any other, the user continues to Tickets. */
 const TICKET_LISTING_SCREENS: (string | undefined)[] = [
@@ -34,7 +33,7 @@ export function useTicketForm(initialCode = ''): TicketForm {
   const [isScanRejected, setIsScanRejected] = useState(false);
   const { control, handleSubmit, setError, reset, formState } = useForm({
     resolver: zodResolver(ROUTES.claimTicket.body),
-    defaultValues: { ticketCode: formatTicketCode(initialCode) },
+    defaultValues: { ticketCode: formatCodeGroups(initialCode, '-') },
   });
   const isBusy = claim.isPending || claim.isSuccess;
 
@@ -65,7 +64,7 @@ export function useTicketForm(initialCode = ''): TicketForm {
     const content = parseQrPayload(payload);
     setIsScanRejected(content?.kind !== 'ticket');
     if (content?.kind === 'ticket' && !isBusy) {
-      reset({ ticketCode: formatTicketCode(content.ticketCode) });
+      reset({ ticketCode: formatCodeGroups(content.ticketCode, '-') });
       void submitCode();
     }
   }

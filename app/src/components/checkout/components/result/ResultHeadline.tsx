@@ -1,12 +1,8 @@
 import { formatYen } from '@komadome/core';
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  ActivityIndicator,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { colors, radii, spacing, type Tone } from '../../../../theme';
 import { AmountText, AppText } from '../../../common';
 
@@ -27,9 +23,7 @@ export function ResultHeadline({
   amountYen,
   isVoid,
 }: Props): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.headline}>
