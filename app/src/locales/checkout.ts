@@ -69,6 +69,7 @@ export const checkout = defineMessages({
       failed: 'Not paid',
       cancelled: 'Payment cancelled',
       reversed: 'Payment reversed',
+      feeUnpaid: 'The parking fee is still unpaid',
       retry: 'Retry',
       checkLater: 'Close and tell me later',
       leaveBy: 'Leave by {{time}}',
@@ -95,8 +96,7 @@ export const checkout = defineMessages({
         "You're offline. The result appears as soon as you reconnect. Don't pay again.",
     },
     reversalReasons: {
-      machine:
-        'The machine reversed this payment. The parking fee is still unpaid.',
+      machine: 'The machine reversed this payment.',
       operator: 'The operator refunded this payment.',
       shop: 'The shop refunded this payment.',
       paid_in_cash:
@@ -148,7 +148,7 @@ export const checkout = defineMessages({
       limit: '1回の精算で{{limit}}枚まで',
       until: '{{date}}まで',
       machineOnly: '精算機でご利用ください',
-      noChange: '駐車料金を超える分は無効になり、おつりは出ません。',
+      noChange: '駐車料金を超えても、おつりは出ません。',
       add: 'サービス券を追加',
     },
     lineItems: {
@@ -183,6 +183,7 @@ export const checkout = defineMessages({
       failed: 'お支払い未完了',
       cancelled: 'お支払い中止',
       reversed: 'お支払い取消',
+      feeUnpaid: '駐車料金は未精算です',
       retry: 'もう一度支払う',
       checkLater: '閉じて結果を待つ',
       leaveBy: '{{time}}までに出庫',
@@ -209,7 +210,7 @@ export const checkout = defineMessages({
         'オフラインです。接続が戻りしだい結果を表示します。再度のお支払いは不要です。',
     },
     reversalReasons: {
-      machine: '精算機がお支払いを取り消しました。駐車料金は未精算です。',
+      machine: '精算機がお支払いを取り消しました。',
       operator: '運営会社がこのお支払いを返金しました。',
       shop: 'お店がこのお支払いを返金しました。',
       paid_in_cash: '現金で精算されたため、このお支払いを取り消しました。',

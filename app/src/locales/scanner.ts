@@ -48,7 +48,7 @@ export const scanner = defineMessages({
     viewfinder: 'カメラの映像',
     instructions: {
       light: '車室のQRコードを枠に合わせてください',
-      full: '車室・サービス券・お店のQRコードを\n枠に合わせてください',
+      full: '車室・サービス券・お店の\nQRコードを読み取れます',
       shop: 'お店のQRコードを枠に合わせてください',
     },
     typeStall: '車室番号を手入力',

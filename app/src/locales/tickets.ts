@@ -73,14 +73,14 @@ export const tickets = defineMessages({
     code: {
       show: 'サービス券のコードを表示します',
       label: 'サービス券のQRコード',
-      hint: 'お支払いの前に、精算機の読み取り部にかざしてください。',
+      hint: 'お支払いの前に精算機にかざしてください。',
       appHint:
         'アプリでの精算時に選ぶか、精算機の読み取り部にかざしてください。',
     },
     add: {
       instruction: 'QRコードを読み取るか、コードを入力',
       question: 'このサービス券を追加しますか？',
-      claimRule: 'サービス券は1つのアカウントにのみ登録できます。',
+      claimRule: '追加できるのは1アカウントのみです。',
       label: 'サービス券コード',
       hint: '券面に記載の英数字12桁',
       notTicket: 'Komadomeの駐車サービス券のコードではありません。',

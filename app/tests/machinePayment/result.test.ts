@@ -130,6 +130,21 @@ test('a slow payment shows lot and amount, can be left, and comes back with its 
   expect(countPaidResults()).toBe(1);
 });
 
+test('a payment that awaits approval can be left while offline', async () => {
+  const app = await openQrScreen();
+  await publishPayment(app, {
+    ...PENDING_FIELDS,
+    status: 'authorising',
+    nextAction: { url: 'https://issuer.test/challenge' },
+  });
+  await applyChange(() => app.device.update({ isOnline: false }));
+  await press('Close');
+
+  await press('Close and tell me later');
+
+  expect(screen.getByText('Pay nearby')).toBeVisible();
+});
+
 test('Retry after a decline starts a new series', async () => {
   const { seriesServer } = await openQrScreen();
   seriesServer.getLatestSeries().payment = buildPayment({

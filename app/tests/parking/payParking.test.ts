@@ -136,6 +136,19 @@ test('a fourth, an expired and a machine-only ticket cannot be selected', async 
   expect(getErrorText('ticket_expired')).toBeVisible();
 });
 
+test('tickets and method cannot change while the payment is in flight', async () => {
+  const { paymentGateway } = await openPayParking({
+    handlers: { listTickets: () => buildList([buildTicket()]) },
+  });
+  paymentGateway.paymentResults.push(new Promise(() => {}));
+  await pressGuardedButton('Pay ¥1,100');
+
+  await press(/¥300 off/, 'checkbox');
+
+  expect(queryPayButton('¥1,100')).toBeBusy();
+  expect(screen.getByRole('button', { name: /Visa/ })).toBeDisabled();
+});
+
 test('a failed request for the first quote can be retried', async () => {
   const { api, stallServer } = await openPayParking({
     handlers: { createQuote: () => 'service_unavailable' },

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, type ColorName } from '../../theme';
 import { AmountText } from './AmountText';
 import { AppText, MaxTextScaleContext } from './AppText';
 import { Panel } from './Panel';
 
 interface Props {
   label: string;
+  /** Also makes the label bold. */
+  labelColor?: ColorName;
   amount: string;
   title?: string;
   detail?: string;
@@ -16,6 +18,7 @@ interface Props {
 /** One large number on a rounded panel. */
 export function AmountPanel({
   label,
+  labelColor,
   amount,
   title,
   detail,
@@ -24,7 +27,11 @@ export function AmountPanel({
   return (
     <Panel isMain style={styles.panel}>
       <MaxTextScaleContext value={1.5}>
-        <AppText color="textSecondary" isCentered>
+        <AppText
+          color={labelColor ?? 'textSecondary'}
+          isBold={Boolean(labelColor)}
+          isCentered
+        >
           {label}
         </AppText>
         <AmountText>{amount}</AmountText>

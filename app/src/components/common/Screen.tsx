@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -37,6 +37,8 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   const isTab = navigation.getState()?.type === 'tab';
   const backButton = navigation.canGoBack() && (
     <IconButton
@@ -68,12 +70,19 @@ export function Screen({
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[screenContentStyle, styles.spaced]}
+            onLayout={({ nativeEvent }) =>
+              setViewportHeight(nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.screen}>{children}</View>
         )}
+        {footer && contentHeight > viewportHeight + spacing.panel ? (
+          <View style={styles.divider} />
+        ) : null}
         {footer ? (
           <View style={[styles.column, styles.spaced, styles.footer]}>
             <MaxTextScaleContext value={1.3}>{footer}</MaxTextScaleContext>
@@ -94,6 +103,8 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, paddingVertical: spacing.panel },
   spaced: { gap: spacing.md },
+  // Marks content that continues under the footer. It takes no height, so it cannot cause the overflow.
+  divider: { height: 1, marginBottom: -1, backgroundColor: colors.border },
   footer: { paddingTop: spacing.sm, paddingBottom: spacing.panel },
 });
 

@@ -82,6 +82,7 @@ export function AddTicketScreen({
         label={t('tickets.add.label')}
         hint={t('tickets.add.hint')}
         keyboardType={LATIN_KEYBOARD_TYPE}
+        maxFontSizeMultiplier={1.2}
         autoCapitalize="characters"
         autoComplete="off"
         enterKeyHint="done"

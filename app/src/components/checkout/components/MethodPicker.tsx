@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { Dialog, ListGroup, ListRow } from '../../common';
 import type { MethodSelection } from '../hooks/useMethodSelection';
+import { useIsSubmittingPayment } from '../hooks/usePaymentSubmission';
 import { MethodRow } from './MethodRow';
 
 interface Props {
@@ -64,6 +65,7 @@ function MethodDialog({
 export function MethodPicker({ selection, subtitle }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isSubmitting = useIsSubmittingPayment();
   const [isOpen, setIsOpen] = useState(false);
   const { context, query, method } = selection;
 
@@ -85,6 +87,7 @@ export function MethodPicker({ selection, subtitle }: Props): ReactNode {
         <MethodRow
           method={method}
           subtitle={subtitle ?? t('checkout.method.label')}
+          isDisabled={isSubmitting}
           onPress={() => setIsOpen(true)}
         />
       ) : (

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { ErrorBanner, ListGroup, ListRow, LoadingState } from '../../common';
+import { useIsSubmittingPayment } from '../hooks/usePaymentSubmission';
 import type {
   TicketOption,
   TicketSelection,
@@ -24,6 +25,7 @@ export function TicketChecklist({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const isSubmitting = useIsSubmittingPayment();
 
   function describeOption({ ticket, errorCode }: TicketOption): string {
     if (errorCode) {
@@ -56,7 +58,7 @@ export function TicketChecklist({
           title={formatter.formatTicketValue(option.ticket)}
           subtitle={describeOption(option)}
           selection={{ role: 'checkbox', isChecked: option.isSelected }}
-          isDisabled={option.isDisabled}
+          isDisabled={option.isDisabled || isSubmitting}
           onPress={() => toggleTicket(option.ticket.id)}
         />
       ))}
@@ -64,6 +66,7 @@ export function TicketChecklist({
         icon={Plus}
         title={t('checkout.tickets.add')}
         titleColor="accent"
+        isDisabled={isSubmitting}
         onPress={openAddTicket}
       />
     </ListGroup>

@@ -1,5 +1,9 @@
 import { buildParkingIdempotencyKey } from '@komadome/core';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useIsMutating,
+  useMutation,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import { useRef } from 'react';
 import uuid from 'react-native-uuid';
 import { useInvalidateRoutes } from '../../../hooks/useApiQuery';
@@ -10,7 +14,14 @@ import { hasErrorCode, isRefusal } from '../../../services/RequestError';
 import { usePaymentTracker } from '../components/PaymentTrackerProvider';
 import { PAYMENT_DEPENDENT_ROUTES } from '../utils/paymentRoutes';
 
+const MUTATION_KEY = ['paymentSubmission'];
+
 export type PaymentSubmission = UseMutationResult<void, Error, PaymentOrder>;
+
+/** true while a payment request is in flight, during which its method and tickets cannot change. */
+export function useIsSubmittingPayment(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+}
 
 /**
  * Sends a payment and replaces the calling screen with Result. After any error it is safe to send again,
@@ -33,6 +44,7 @@ export function usePaymentSubmission(): PaymentSubmission {
   }
 
   const mutation = useMutation({
+    mutationKey: MUTATION_KEY,
     async mutationFn(order: PaymentOrder) {
       const isParking = order.context === 'parking';
       const idempotencyKey = isParking
@@ -63,7 +75,6 @@ export function usePaymentSubmission(): PaymentSubmission {
       }
     },
   });
-  // Reopening the screen would create another idempotency key.
   useBackGuard(mutation.isPending);
   return mutation;
 }

@@ -32,6 +32,7 @@ export function LiveFeePanel({ session, children }: Props): ReactNode {
   return (
     <AmountPanel
       label={t(`parking.session.labels.${getLabelKey(session)}`)}
+      labelColor={session.status === 'paid' ? 'success' : undefined}
       amount={formatYen(feeYen)}
       title={formatter.formatLotAndStall(
         formatter.localize(session.lotName, session.lotNameEn),

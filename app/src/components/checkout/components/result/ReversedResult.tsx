@@ -2,7 +2,7 @@ import { formatYen, type Payment, type ReversalReason } from '@komadome/core';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Screen } from '../../../common';
+import { AppText, Banner, Button, Screen } from '../../../common';
 import { PaymentDetails } from './PaymentDetails';
 import { ResultHeadline } from './ResultHeadline';
 import { RetryActions, type RetryActionsProps } from './RetryActions';
@@ -37,8 +37,12 @@ export function ReversedResult({
         amountYen={payment.netYen}
         isVoid
       />
+      {reason === 'machine' && (
+        <AppText color="warning" isBold isCentered>
+          {t('checkout.result.feeUnpaid')}
+        </AppText>
+      )}
       <Banner
-        tone="warning"
         title={t(`checkout.refund.${refundState}`, {
           amount: formatYen(payment.netYen),
         })}

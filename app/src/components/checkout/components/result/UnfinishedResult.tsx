@@ -93,24 +93,20 @@ export function UnfinishedResult({
         isLoading={cancellation.isPending}
         onPress={() => cancellation.mutate({ params: { id } })}
       />
-      {nextAction ? (
+      {nextAction && !isUnreachable ? (
         <Button
           label={t('checkout.result.continueApproval')}
           isLoading={refresh.isPending}
           onPress={() => setIsActionPageOpen(true)}
         />
       ) : (
-        <Button
-          label={t('checkout.result.checkLater')}
-          variant="link"
-          onPress={onDone}
-        />
+        <Button label={t('checkout.result.checkLater')} onPress={onDone} />
       )}
     </>
   );
 
   return (
-    <Screen footer={(nextAction || isSlow) && actions}>
+    <Screen footer={(nextAction || isSlow || isUnreachable) && actions}>
       <ResultHeadline
         icon={nextAction ? ShieldCheck : undefined}
         tone="accent"
