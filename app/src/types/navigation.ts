@@ -1,4 +1,4 @@
-import type { PaymentContext, Quote, UserTier } from '@komadome/core';
+import type { Lot, PaymentContext, Quote, UserTier } from '@komadome/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -33,7 +33,8 @@ export type RootStackParamList = {
   PointsHistory: undefined;
   Benefits: undefined;
   LotDetail: { lotId: string };
-  StallEntry: { lotId: string };
+  /** lot shows the form before its own request has finished. */
+  StallEntry: { lotId: string; lot?: Lot };
   PayParking: {
     lotId: string;
     stallNo: string;

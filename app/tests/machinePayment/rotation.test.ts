@@ -220,11 +220,16 @@ test('a delayed request for an earlier selection does not end the displayed seri
   });
 });
 
-test('a light user with approximate location is offered precise location', async () => {
-  const { device } = await openQrScreen({
+test('an out_of_range refusal under approximate location offers precise location', async () => {
+  const { device, seriesServer } = await openQrScreen({
     user: LIGHT_USER,
     deviceSettings: { permissions: { location: 'approximate' } },
   });
+  seriesServer.getLatestSeries().lastRejection = {
+    code: 'out_of_range',
+    at: '2027-02-01T05:20:01.000Z',
+  };
+  await advanceTime(3500);
 
   await press('Turn on precise location');
 

@@ -2,7 +2,8 @@ import { MINUTE_MS } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_POSITION } from '../../../dev/appFakes/FakeDevice';
 import { ProgressBar } from '../../src/components/common';
-import { buildList, LIGHT_USER } from '../support/entities';
+import { pressGuardedButton } from '../checkout/pressGuardedButton';
+import { buildList, buildPayment, LIGHT_USER } from '../support/entities';
 import { advanceTime, applyChange, press } from '../support/renderApp';
 import { renderParkedApp } from './FakeStallServer';
 import { ManualGeolocationClient } from './ManualGeolocationClient';
@@ -41,6 +42,28 @@ test('a cash payment and an exit each reach Home within one poll', async () => {
   stallServer.recordExit();
   await advanceTime(15_500);
   expect(screen.getByText('Parked? Pay from here')).toBeVisible();
+});
+
+test('Home shows the fee as settled when the connection drops just after the payment', async () => {
+  const { device, paymentGateway } = await renderParkedApp();
+  await press('Pay now');
+  paymentGateway.paymentResults.push(buildPayment({ channel: 'app' }));
+  device.state.isOnline = false;
+
+  await pressGuardedButton('Pay ¥1,100');
+  await pressGuardedButton('Done');
+
+  expect(screen.getByText('Fee settled')).toBeVisible();
+  expect(screen.getByText('Leave by 14:35')).toBeVisible();
+  expect(screen.queryAllByText(/Pay now|Goes up/)).toHaveLength(0);
+});
+
+test('a nearby lot takes a stall number without waiting for a request', async () => {
+  await renderParkedApp({ handlers: { getLot: () => new Promise(() => {}) } });
+
+  await press(/¥220/);
+
+  expect(screen.getByLabelText('Stall number')).toBeVisible();
 });
 
 test('Home does not poll while another screen covers it', async () => {

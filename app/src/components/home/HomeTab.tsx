@@ -93,8 +93,8 @@ export function HomeTab(): ReactNode {
       <Section title={t('home.nearby')}>
         <NearbyLotList
           nearby={nearby}
-          onSelect={({ id }) =>
-            navigation.navigate('StallEntry', { lotId: id })
+          onSelect={(lot) =>
+            navigation.navigate('StallEntry', { lotId: lot.id, lot })
           }
         />
       </Section>

@@ -9,7 +9,6 @@ import {
   AppText,
   Banner,
   ListGroup,
-  LocationAccessButton,
   Panel,
   QrCodeImage,
   Screen,
@@ -42,7 +41,7 @@ export function MachinePaymentScreen({
   return (
     <Screen
       title={t('machinePayment.title')}
-      footer={token && <ScanStatus rotation={machinePayment} />}
+      footer={token && <ScanStatus machinePayment={machinePayment} />}
     >
       {token ? (
         <>
@@ -73,9 +72,6 @@ export function MachinePaymentScreen({
       </ListGroup>
       {devicePosition?.isInaccurate && (
         <Banner tone="warning" message={t('machinePayment.inaccurate')} />
-      )}
-      {token && devicePosition && (
-        <LocationAccessButton permission={devicePosition.permission} />
       )}
     </Screen>
   );

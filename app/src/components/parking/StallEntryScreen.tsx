@@ -18,7 +18,7 @@ export function StallEntryScreen({
   const formatter = useFormatter();
   const devicePosition = useDevicePosition();
   const {
-    data: lot,
+    data: lot = route.params.lot,
     error,
     refetch,
   } = useApiQuery('getLot', { params: { id: route.params.lotId } });

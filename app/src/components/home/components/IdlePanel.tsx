@@ -33,7 +33,10 @@ export function IdlePanel({ nearestLot }: Props): ReactNode {
           label={t('home.idle.enterStall')}
           caption={formatter.localize(nearestLot.name, nearestLot.nameEn)}
           onPress={() =>
-            navigation.navigate('StallEntry', { lotId: nearestLot.id })
+            navigation.navigate('StallEntry', {
+              lotId: nearestLot.id,
+              lot: nearestLot,
+            })
           }
         />
       ) : (

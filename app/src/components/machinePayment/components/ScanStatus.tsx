@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useHasPassed } from '../../../hooks/useServerTime';
-import { Banner, Button } from '../../common';
-import type { RotatingQrToken } from '../hooks/useRotatingQrToken';
+import { Banner, Button, LocationAccessButton } from '../../common';
+import type { MachinePayment } from '../hooks/useMachinePayment';
 
 const REJECTION_DISPLAY_MS = 30 * SECOND_MS;
 
 /** The state of the scan while a code is displayed. */
 export function ScanStatus({
-  rotation: { lastRejection, error, restartSeries },
+  machinePayment: { lastRejection, error, devicePosition, restartSeries },
 }: {
-  rotation: RotatingQrToken;
+  machinePayment: MachinePayment;
 }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -33,13 +33,19 @@ export function ScanStatus({
           message={formatter.formatError(lastRejection.code)}
         />
         {/* A token carries the position from when it was issued, and the user may have walked closer since. */}
-        {lastRejection.code === 'out_of_range' && (
-          <Button
-            label={t('machinePayment.location.update')}
-            variant="secondary"
-            onPress={restartSeries}
-          />
-        )}
+        {lastRejection.code === 'out_of_range' &&
+          (devicePosition?.permission.state === 'approximate' ? (
+            <LocationAccessButton
+              permission={devicePosition.permission}
+              variant="primary"
+            />
+          ) : (
+            <Button
+              label={t('machinePayment.location.update')}
+              variant="secondary"
+              onPress={restartSeries}
+            />
+          ))}
       </>
     );
   }

@@ -90,6 +90,7 @@ export function UnfinishedResult({
       <Button
         label={t('checkout.result.cancelPayment')}
         variant="secondary"
+        needsConnection
         isLoading={cancellation.isPending}
         onPress={() => cancellation.mutate({ params: { id } })}
       />
