@@ -1,5 +1,18 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import smpp from 'smpp';
+import {
+  afterEach,
+  beforeEach,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import { generatePhone } from '../../../dev/testing/createScenarios';
+import {
+  SMPP_CREDENTIALS,
+  startSmppServer,
+} from '../../../dev/testing/startSmppServer';
+import { SmppSmsGateway } from '../../src/integrations/sms/SmppSmsGateway';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const LIMIT_ERROR = { status: 429, code: 'sms_limit_reached' };
@@ -96,3 +109,32 @@ test('an undelivered code that someone has tried still counts', async () => {
     code: 'sms_resend_too_early',
   });
 });
+
+test.each([
+  ['is unanswered', null, 'sms_resend_too_early'],
+  ['is refused', smpp.errors.ESME_RTHROTTLED, 'sms_delivery_failed'],
+])(
+  'when submit_sm %s (command_status %s), the next request gets %s',
+  async (_outcome, commandStatus, code) => {
+    const carrier = await startSmppServer();
+    const gateway = new SmppSmsGateway(
+      { ...SMPP_CREDENTIALS, url: carrier.url, sourceAddress: 'Komadome' },
+      () => {}
+    );
+    onTestFinished(() => gateway.close().then(carrier.close));
+    await gateway.sendMessage(generatePhone(), 'Binds the session');
+    carrier.scriptedStatuses.set('submit_sm', commandStatus);
+    const [session] = carrier.sessions;
+    if (commandStatus === null) {
+      session.once('submit_sm', () => session.destroy());
+    }
+    vi.spyOn(server.smsGateway, 'sendMessage').mockImplementation(
+      (phone, text) => gateway.sendMessage(phone, text)
+    );
+    const phone = generatePhone();
+
+    await expect(sendCode({ phone })).rejects.toMatchObject(DELIVERY_ERROR);
+
+    await expect(sendCode({ phone })).rejects.toMatchObject({ code });
+  }
+);

@@ -2,6 +2,9 @@ import { isIP } from 'node:net';
 import { urlToHttpOptions } from 'node:url';
 import smpp, { type Pdu, type PduFields, type Session } from 'smpp';
 
+/** The carrier answered with a command_status other than 0. */
+export class SmppStatusError extends Error {}
+
 function getStatusName(status: number): string {
   return (
     Object.keys(smpp.errors).find((name) => smpp.errors[name] === status) ??
@@ -56,7 +59,7 @@ export class SmppConnection {
       }
     });
     if (response.command_status !== 0) {
-      throw new Error(
+      throw new SmppStatusError(
         `SMPP ${command} failed with command_status ${getStatusName(response.command_status)}`
       );
     }

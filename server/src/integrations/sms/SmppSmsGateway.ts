@@ -1,6 +1,6 @@
 import smpp from 'smpp';
-import { SmppConnection } from './SmppConnection';
-import type { SmsGateway } from './SmsGateway';
+import { SmppConnection, SmppStatusError } from './SmppConnection';
+import { SmsOutcomeUnknownError, type SmsGateway } from './SmsGateway';
 
 const SMPP_VERSION_3_4 = 0x34;
 /** Connecting, binding and submitting together stay within the app's 15 s request timeout. */
@@ -61,16 +61,22 @@ export class SmppSmsGateway implements SmsGateway {
     const source = toSmppAddress(this.settings.sourceAddress);
     const destination = toSmppAddress(phone);
     const connection = await this.getConnection();
-    await connection.sendRequest('submit_sm', {
-      source_addr: source.address,
-      source_addr_ton: source.typeOfNumber,
-      source_addr_npi: source.numberingPlan,
-      destination_addr: destination.address,
-      dest_addr_ton: destination.typeOfNumber,
-      dest_addr_npi: destination.numberingPlan,
-      data_coding: smpp.ENCODING.UCS2,
-      short_message: text,
-    });
+    await connection
+      .sendRequest('submit_sm', {
+        source_addr: source.address,
+        source_addr_ton: source.typeOfNumber,
+        source_addr_npi: source.numberingPlan,
+        destination_addr: destination.address,
+        dest_addr_ton: destination.typeOfNumber,
+        dest_addr_npi: destination.numberingPlan,
+        data_coding: smpp.ENCODING.UCS2,
+        short_message: text,
+      })
+      .catch((error: Error) => {
+        throw error instanceof SmppStatusError
+          ? error
+          : new SmsOutcomeUnknownError(error.message, { cause: error });
+      });
   }
 
   async close(): Promise<void> {

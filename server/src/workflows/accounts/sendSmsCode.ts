@@ -1,5 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { Language, RouteResponse } from '@komadome/core';
+import { SmsOutcomeUnknownError } from '../../integrations/sms/SmsGateway';
 import {
   deleteUntriedSmsCode,
   issueSmsCode,
@@ -53,11 +54,14 @@ export async function sendSmsCode(
       formatMessage(code.verificationCode, language)
     );
   } catch (error) {
-    await store.runTransaction(async (transaction) => {
-      if (await deleteUntriedSmsCode(transaction, code)) {
-        await changeSmsCounts(transaction, config.secretKey, limits, -1, now);
-      }
-    });
+    // A message that may be delivered keeps its code and counts, so that the limits hold while the carrier is slow.
+    if (!(error instanceof SmsOutcomeUnknownError)) {
+      await store.runTransaction(async (transaction) => {
+        if (await deleteUntriedSmsCode(transaction, code)) {
+          await changeSmsCounts(transaction, config.secretKey, limits, -1, now);
+        }
+      });
+    }
     throw new ApiError('sms_delivery_failed', { cause: error });
   }
   return {
