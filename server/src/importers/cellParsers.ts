@@ -35,6 +35,15 @@ export function parseText(text: string): string {
   );
 }
 
+/** A spreadsheet formats a code as a number, so leading zeros, separators and a trailing .0 are no part of it. */
+export function parseCode(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\.00?$/, '')
+    .replace(/[,. ](?=\d{3}\b)/g, '')
+    .replace(/^0+(?=\d+$)/, '');
+}
+
 /** units maps each accepted prefix or suffix to its multiplier. */
 function createIntegerParser(
   expected: string,
@@ -127,6 +136,6 @@ export function createChoiceParser<Value extends string | boolean>(
 
 // prettier-ignore
 export const parseBoolean = createChoiceParser<boolean>(
-  [true, '可', 'yes', 'y', '1', 'はい', 'あり', '有', '有り', '○', '〇', '◯'],
-  [false, '不可', 'no', 'n', '0', 'いいえ', 'なし', '無', '無し', '×', '✕']
+  [true, '可', 'yes', 'y', '1', '1.0', 'はい', 'あり', '有', '有り', '○', '〇', '◯'],
+  [false, '不可', 'no', 'n', '0', '0.0', 'いいえ', 'なし', '無', '無し', '×', '✕']
 );

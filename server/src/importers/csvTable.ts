@@ -24,7 +24,7 @@ export interface CsvRow {
 export interface CsvTable<Format> {
   format: Format;
   header: CsvRow;
-  /** Streams the rows below the header, except blank rows and repeats of the header. */
+  /** Streams the rows below the header, except blank rows and repeats of the header. Throws when there are none. */
   rows: AsyncIterable<CsvRow>;
 }
 
@@ -86,13 +86,18 @@ async function* readDataRows(
   delimiter: string,
   header: CsvRow
 ): AsyncGenerator<CsvRow> {
+  let hasRow = false;
   for await (const row of readRows(source, delimiter)) {
     if (
       row.rowNo > header.rowNo &&
       row.cells.some((cell, index) => cell && cell !== header.cells[index])
     ) {
+      hasRow = true;
       yield row;
     }
+  }
+  if (!hasRow) {
+    throw new ImportError(`${source.path} has no rows below its header.`);
   }
 }
 

@@ -8,8 +8,12 @@ import {
 import { PREFECTURES, type Prefecture } from '../modules/gazetteer/prefectures';
 import {
   CellError,
+  foldText,
+  parseBoolean,
+  parseCode,
   parseLatitude,
   parseLongitude,
+  parseText,
   type CellParser,
 } from './cellParsers';
 
@@ -41,7 +45,11 @@ function parseRequiredText(text: string): string {
   if (!text) {
     throw new CellError('a value', text);
   }
-  return text;
+  return parseText(text);
+}
+
+function parseRequiredCode(text: string): string {
+  return parseCode(parseRequiredText(text));
 }
 
 function parsePrefecture(text: string): Prefecture {
@@ -54,7 +62,7 @@ function parsePrefecture(text: string): Prefecture {
 
 /** Turns SAPPORO SHI CHUO KU into Sapporo-shi Chuo-ku. */
 function parseRomanizedMunicipality(text: string): string {
-  return text
+  return parseText(text)
     .toLowerCase()
     .replace(/ (shi|ku|gun|machi|cho|mura|son)\b/g, '-$1')
     .replace(/(?<=^| )[a-z]/g, (letter) => letter.toUpperCase());
@@ -66,10 +74,10 @@ const STATION_FORMAT: GazetteerFormat = {
   columns: ['id', 'original_name', 'name_kana', 'lat', 'lng', 'prefecture', 'address', 'closed'],
   readRecord(readCell) {
     const prefecture = readCell('prefecture', parsePrefecture);
-    const address = readCell('address', String).replace(prefecture.name, '');
+    const address = readCell('address', parseText).replace(prefecture.name, '');
     return {
       entry: createStationEntry({
-        code: readCell('id', parseRequiredText),
+        code: readCell('id', parseRequiredCode),
         name: readCell('original_name', parseRequiredText),
         reading: readCell('name_kana', parseRequiredText),
         prefecture,
@@ -77,7 +85,7 @@ const STATION_FORMAT: GazetteerFormat = {
         lat: readCell('lat', parseLatitude),
         lng: readCell('lng', parseLongitude),
       }),
-      isClosed: readCell('closed', String) === '1',
+      isClosed: readCell('closed', parseBoolean),
     };
   },
 };
@@ -87,7 +95,7 @@ const MUNICIPALITY_FORMAT: GazetteerFormat = {
   columns: ['pid', 'cid', 'city', 'citykana', 'lat', 'lng'],
   readRecord: (readCell) => ({
     entry: createMunicipalityEntry({
-      code: readCell('cid', parseRequiredText),
+      code: readCell('cid', parseRequiredCode),
       name: readCell('city', parseRequiredText),
       reading: readCell('citykana', parseRequiredText),
       prefecture: readCell('pid', parsePrefecture),
@@ -102,15 +110,18 @@ const TOWN_FORMAT: GazetteerFormat = {
   // prettier-ignore
   columns: ['都道府県コード', '市区町村コード', '市区町村名', '市区町村名ローマ字', '大字町丁目名', '大字町丁目名カナ', '小字・通称名', '緯度', '経度'],
   readRecord(readCell) {
-    const town = readCell('大字町丁目名', String).replace('（大字なし）', '');
-    const section = readCell('小字・通称名', String);
-    const reading = readCell('大字町丁目名カナ', String);
+    const town = readCell('大字町丁目名', parseText).replace(
+      '（大字なし）',
+      ''
+    );
+    const section = readCell('小字・通称名', parseText);
+    const reading = readCell('大字町丁目名カナ', parseText);
     if (!(town || section) || !readCell('緯度', String)) {
       return null;
     }
     return {
       entry: createTownEntry({
-        code: `${readCell('市区町村コード', Number)}:${town}:${section}`,
+        code: `${readCell('市区町村コード', parseRequiredCode)}:${town}:${section}`,
         name: town + section,
         // The file has no reading for a section (小字).
         reading:
@@ -133,3 +144,23 @@ export const GAZETTEER_FORMATS = [
   MUNICIPALITY_FORMAT,
   TOWN_FORMAT,
 ];
+
+/** Returns the format whose columns header has, with the index of each column. */
+export function findGazetteerFormat(
+  header: string[]
+): (GazetteerFormat & { columnIndexes: Map<string, number> }) | undefined {
+  const foldedHeader = header.map(foldText);
+  const findIndex = (column: string): number =>
+    foldedHeader.indexOf(foldText(column));
+  const format = GAZETTEER_FORMATS.find(({ columns }) =>
+    columns.every((column) => findIndex(column) >= 0)
+  );
+  return (
+    format && {
+      ...format,
+      columnIndexes: new Map(
+        format.columns.map((column) => [column, findIndex(column)])
+      ),
+    }
+  );
+}

@@ -1,4 +1,5 @@
 import type { GeocodeKind } from '@komadome/core';
+import { Readable } from 'node:stream';
 import type { Store } from '../database/Store';
 import {
   deleteGazetteerEntries,
@@ -7,6 +8,7 @@ import {
 import { CellError } from './cellParsers';
 import { openCsvTable, type CsvRow, type CsvSource } from './csvTable';
 import {
+  findGazetteerFormat,
   GAZETTEER_FORMATS,
   type CellReader,
   type GazetteerRecord,
@@ -26,10 +28,11 @@ export interface GazetteerImportResult {
 
 function createCellReader(
   header: CsvRow,
+  columnIndexes: Map<string, number>,
   { rowNo, cells }: CsvRow
 ): CellReader {
   return (column, parseCell) => {
-    const text = cells[header.cells.indexOf(column)];
+    const text = cells[columnIndexes.get(column) ?? -1];
     try {
       if (text === undefined) {
         throw new CellError(`${header.cells.length} cells`, cells.join());
@@ -68,11 +71,7 @@ export async function importGazetteer(
   source: CsvSource,
   onProgress: (rowCount: number) => void
 ): Promise<GazetteerImportResult> {
-  const table = await openCsvTable(source, (cells) =>
-    GAZETTEER_FORMATS.find(({ columns }) =>
-      columns.every((column) => cells.includes(column))
-    )
-  );
+  const table = await openCsvTable(source, findGazetteerFormat);
   if (!table) {
     const headers = GAZETTEER_FORMATS.map(
       ({ kind, columns }) => `\n  ${kind}: ${columns.join(', ')}`
@@ -88,20 +87,25 @@ export async function importGazetteer(
     changedCount: 0,
     skippedCount: 0,
   };
-  const batch = new Map<string, GazetteerRecord>();
-  const saveBatch = async (): Promise<void> => {
-    result.changedCount += await saveRecords(store, [...batch.values()]);
-    batch.clear();
-    onProgress(result.rowCount);
-  };
-  for await (const row of rows) {
-    const record = format.readRecord(createCellReader(header, row));
-    result.rowCount += 1;
-    result.skippedCount += !record || record.isClosed ? 1 : 0;
-    if (record && batch.set(record.entry.id, record).size === BATCH_SIZE) {
-      await saveBatch();
+  async function* readBatches(): AsyncGenerator<GazetteerRecord[]> {
+    const batch = new Map<string, GazetteerRecord>();
+    for await (const row of rows) {
+      const record = format.readRecord(
+        createCellReader(header, format.columnIndexes, row)
+      );
+      result.rowCount += 1;
+      result.skippedCount += !record || record.isClosed ? 1 : 0;
+      if (record && batch.set(record.entry.id, record).size === BATCH_SIZE) {
+        yield [...batch.values()];
+        batch.clear();
+      }
     }
+    yield [...batch.values()];
   }
-  await saveBatch();
+  // The stream reads ahead, so a batch is parsed while the database writes the previous one.
+  for await (const records of Readable.from(readBatches())) {
+    result.changedCount += await saveRecords(store, records);
+    onProgress(result.rowCount);
+  }
   return result;
 }

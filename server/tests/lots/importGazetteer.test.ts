@@ -1,6 +1,9 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
-import { importGazetteerText } from '../support/importScenarios';
+import {
+  createImportTarget,
+  importGazetteerText,
+} from '../support/importScenarios';
 import { setUpTestServer } from '../support/setUpTestServer';
 import {
   MUNICIPALITY_LINES,
@@ -64,6 +67,18 @@ describe.each(['postgres', 'memory'])('on the %s store', (storage) => {
       /^Row 2, column lat: .*"north"/,
     ],
     [
+      'a NUL in a name',
+      [MUNICIPALITY_LINES[0], '13,東京都,1,港区\0,みなとく,35,139,'],
+      'a.csv',
+      /^Row 2, column city: .*unreadable characters/,
+    ],
+    [
+      'a header alone',
+      [TOWN_LINES[0]],
+      'a.csv',
+      /has no rows below its header/,
+    ],
+    [
       'a truncated row',
       [TOWN_LINES[0], '13,13101,千代田区'],
       'a.csv',
@@ -83,4 +98,49 @@ describe.each(['postgres', 'memory'])('on the %s store', (storage) => {
       );
     }
   );
+});
+
+async function readEntries(editText) {
+  const target = createImportTarget();
+  for (const lines of [STATION_LINES, MUNICIPALITY_LINES, TOWN_LINES]) {
+    await importGazetteerText(target, editText(lines.join('\n')));
+  }
+  return target.context.store.gazetteerEntries.findMany(
+    {},
+    { orderBy: ['id'] }
+  );
+}
+
+test.each([
+  ['decomposed kana', (text) => text.normalize('NFD')],
+  ['no-break spaces', (text) => text.replaceAll(' ', '\u00a0')],
+  [
+    'upper-case headers',
+    (text) => text.replace(/.+/, (header) => header.toUpperCase()),
+  ],
+  [
+    'formatted codes',
+    (text) => text.replace(/"?13113"?/, '"13,113"').replace(/,1,/g, ',1.0,'),
+  ],
+  ['Booleans as words', (text) => text.replace(',1,1943', ',TRUE,1943')],
+])('files with %s give the same entries', async (_title, editText) => {
+  expect(await readEntries(editText)).toEqual(await readEntries(String));
+});
+
+test('a file of several batches is written whole, and the last row of an id wins', async () => {
+  const target = createImportTarget();
+  const formatRow = (id, name) => `0,${id},,${name},えき,35,139,13,港区,0,NULL`;
+  const rows = Array.from({ length: 1100 }, (_, id) => formatRow(id, '旧'));
+
+  await importGazetteerText(target, [
+    STATION_LINES[0],
+    ...rows,
+    formatRow(0, '新'),
+  ]);
+
+  const { gazetteerEntries } = target.context.store;
+  expect(await gazetteerEntries.count({})).toBe(1100);
+  expect(await gazetteerEntries.findOne({ id: 'station:0' })).toMatchObject({
+    name: '新駅',
+  });
 });

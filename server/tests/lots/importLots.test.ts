@@ -136,6 +136,16 @@ describe.each(['postgres', 'memory'])('on the %s store', (storage) => {
     });
   });
 
+  test('a row that ends before its last cell clears that value too', async () => {
+    const lot = await server.createLot({ feeRules: [DAY_RULE] });
+
+    await importLines('id,unit_yen,max_yen', `${lot.id},330`);
+
+    expect((await getRow(lot)).feeRules).toEqual([
+      { ...DAY_RULE, unitYen: 330, maxYen: null },
+    ]);
+  });
+
   test('a listed lot becomes payable when it gets a tariff', async () => {
     await importLines('id,name,lat,lng', 'later,後日,35,139');
     await importLines('id,unit_minutes,unit_yen', 'later,30,100');

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createImportTarget, importLotText } from '../support/importScenarios';
+import { STATION_LINES } from './gazetteerFixtures';
 
 const HEADER =
   'id,name,lat,lng,capacity,from_time,to_time,unit_minutes,unit_yen,max_yen';
@@ -130,6 +131,7 @@ test.each([
   ['an unclosed quote', [HEADER, DAY_ROW, 'b,"宝町,35,139'], /^Row 3, column 2: a quotation mark is not closed/],
   ['a misspelled tariff header', [HEADER.replace('max_yen', 'maximum_yen'), DAY_ROW], /^Row 1, column maximum_yen: /],
   ['two columns for one field', ['name,lat,lng,緯度'], /^Row 1, column 緯度: Columns 2 and 4/],
+  ['the gazetteer’s stations', STATION_LINES, /Import it with import-gazetteer/],
   ['no header', [DAY_ROW], /has no header row/],
   ['no rows', [HEADER], /has no rows below its header/],
   ['another encoding', Buffer.from('\x96\xbc\x8f\xcc', 'latin1'), /--encoding shift_jis/],

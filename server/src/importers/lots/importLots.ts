@@ -4,7 +4,6 @@ import type { Store } from '../../database/Store';
 import type { Clock } from '../../support/Clock';
 import { saveLotBatch } from '../../workflows/lots/updateLot';
 import type { CsvSource } from '../csvTable';
-import { ImportError } from '../ImportError';
 import { buildLotInput } from './buildLotInput';
 import { findStoredLots } from './findStoredLots';
 import { groupLotRows, type LotDraft } from './groupLotRows';
@@ -112,9 +111,6 @@ export async function importLots(
     (rowCount) => options.onProgress('read', rowCount)
   );
   const drafts = await groupLotRows(rows, issues);
-  if (drafts.length === 0) {
-    throw new ImportError(`${options.path} has no rows below its header.`);
-  }
   const plan = await planChanges(store, drafts, issues, options);
   if (!options.isDryRun) {
     await writeChanges(store, plan.changes, issues, options);

@@ -2,6 +2,7 @@ import {
   createChoiceParser,
   foldText,
   parseBoolean,
+  parseCode,
   parseCount,
   parseHours,
   parseLatitude,
@@ -27,13 +28,6 @@ export interface LotColumn {
 type ColumnDefinition = [CellParser<unknown>, ...LotColumn['headers']];
 
 const parseId: CellParser<string> = (text) => text.normalize('NFKC');
-
-/** A spreadsheet formats a code as a number, so leading zeros, separators and a trailing .0 are no part of it. */
-const parseCode: CellParser<string> = (text) =>
-  parseId(text)
-    .replace(/\.00?$/, '')
-    .replace(/[,. ](?=\d{3}\b)/g, '')
-    .replace(/^0+(?=\d+$)/, '');
 
 function allowNull<Value>(
   parseCell: CellParser<Value>,

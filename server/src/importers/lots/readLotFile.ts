@@ -1,5 +1,6 @@
 import { CellError, foldText, isBlankCell } from '../cellParsers';
 import { openCsvTable, type CsvRow, type CsvSource } from '../csvTable';
+import { findGazetteerFormat } from '../gazetteerFormats';
 import { ImportError } from '../ImportError';
 import { findLotColumn, type LotColumn } from './lotColumns';
 import { LotIssues } from './LotIssues';
@@ -9,7 +10,7 @@ const PROGRESS_INTERVAL_ROWS = 1000;
 const TARIFF_HEADER_PATTERN =
   /yen|fee|price|max(?!.*(height|width|length|weight))|^(from|to|start|end)(time)?$|^day|grace|料金|上限|時刻|時間帯|^曜日/;
 
-/** The parsed cells by group and field. A blank cell is null, and a column that the row lacks has no property. */
+/** The parsed cells by group and field. A blank cell is null, and a column that the file lacks has no property. */
 export interface LotFileRow extends Record<
   LotColumn['group'],
   Record<string, unknown>
@@ -94,11 +95,12 @@ function parseRow(
   issues: LotIssues
 ): LotFileRow {
   const row: LotFileRow = { rowNo, key: {}, lot: {}, cap: {}, rule: {} };
-  cells.forEach((text, index) => {
-    const column = columns[index];
+  columns.forEach((column, index) => {
     if (!column) {
       return;
     }
+    // Editors omit the delimiters of trailing blank cells.
+    const text = cells[index] ?? '';
     const { group, field, parseCell } = column;
     try {
       row[group][field] = isBlankCell(text) ? null : parseCell(text);
@@ -125,6 +127,12 @@ export async function readLotFile(
     );
   }
   const { header, rows, format: columns } = table;
+  // station.csv has id, name, lat and lng too, and each of its stations would become a lot.
+  if (findGazetteerFormat(header.cells)) {
+    throw new ImportError(
+      `${source.path} is a gazetteer file. Import it with import-gazetteer.`
+    );
+  }
   const issues = new LotIssues(header.cells);
   checkHeader(header, columns, issues);
   issues.throwIfAny();
