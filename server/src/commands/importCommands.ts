@@ -9,6 +9,7 @@ import {
 } from '../importers/lots/importLots';
 import { LOT_COLUMNS } from '../importers/lots/lotColumns';
 import { systemClock } from '../support/Clock';
+import { printLine } from './terminal';
 
 const PROGRESS_LABELS = {
   read: 'Rows read',
@@ -66,7 +67,7 @@ function describeLotImport(
   if (isDryRun) {
     lines.push('Dry run: nothing was written.');
   }
-  return `${lines.join('\n')}\n`;
+  return lines.join('\n');
 }
 
 export function registerImportCommands(
@@ -82,7 +83,12 @@ export function registerImportCommands(
     .command('import-lots')
     .description('create or update lots and their tariffs, all or nothing')
     .argument('<file>', 'a CSV file with one row for each fee rule of a lot')
-    .option('--dry-run', 'check the file and list the changes only', false)
+    .addOption(
+      new Option('--dry-run', 'check the file and list the changes only')
+        .default(false)
+        // Without the `--` separator, npm consumes --dry-run and sets this variable.
+        .env('npm_config_dry_run')
+    )
     .addOption(createEncodingOption())
     .addHelpText('after', `\nColumns and their headers:${columnLines.join('')}`)
     .action(
@@ -96,7 +102,7 @@ export function registerImportCommands(
             onProgress: createProgressReporter(),
           })
         );
-        process.stdout.write(describeLotImport(result, options.dryRun));
+        printLine(describeLotImport(result, options.dryRun));
       }
     );
 
@@ -113,8 +119,8 @@ export function registerImportCommands(
             reportProgress('read', count)
           )
       );
-      process.stdout.write(
-        `Read ${formatInteger(rowCount)} ${kind} rows: ${formatInteger(changedCount)} added or changed, ${formatInteger(rowCount - changedCount - skippedCount)} unchanged, ${formatInteger(skippedCount)} skipped (closed, or without a name or coordinates).\n`
+      printLine(
+        `Read ${formatInteger(rowCount)} ${kind} rows: ${formatInteger(changedCount)} added or changed, ${formatInteger(rowCount - changedCount - skippedCount)} unchanged, ${formatInteger(skippedCount)} skipped (closed, or without a name or coordinates).`
       );
     });
 }

@@ -12,7 +12,11 @@ import { advanceRefund } from '../workflows/payments/advanceRefund';
 import { startRefund } from '../workflows/payments/refundPayment';
 import { formatCsvHeader, formatCsvRow } from './paymentCsv';
 import { withEvents, withStoreAndProcessor } from './resources';
-import { createArgumentParser, printLine } from './terminal';
+import {
+  createArgumentParser,
+  createOutputOption,
+  printLine,
+} from './terminal';
 import { writeOutputFile } from './writeOutputFile';
 
 const paymentKeySchema = z.union([
@@ -113,6 +117,6 @@ export function registerPaymentCommands(program: Command): void {
       'YYYY-MM-DD in Asia/Tokyo',
       createArgumentParser(typedDateSchema, 'Expected a date as YYYY-MM-DD.')
     )
-    .requiredOption('-o, --output <file>', 'the CSV file to write')
+    .addOption(createOutputOption('.csv'))
     .action(runExportCommand);
 }

@@ -10,7 +10,11 @@ import { getLot } from '../modules/lots/lots';
 import { getShop } from '../modules/shops/shops';
 import { renderQrSheet, type QrSheet } from './renderQrSheet';
 import { withStore } from './resources';
-import { createArgumentParser, printLine } from './terminal';
+import {
+  createArgumentParser,
+  createOutputOption,
+  printLine,
+} from './terminal';
 import { writeOutputFile } from './writeOutputFile';
 
 function listStallNos(firstNo: number, lastNo: number): string[] {
@@ -93,7 +97,7 @@ export function registerQrSheetCommands(program: Command): void {
         'Expected stall numbers of 1 to 4 digits or ascending ranges, such as 1-20,25.'
       )
     )
-    .requiredOption('-o, --output <file>', 'the HTML file to write')
+    .addOption(createOutputOption('.html'))
     .action(runStallSheetCommand);
   program
     .command('print-shop-qr')
@@ -104,6 +108,6 @@ export function registerQrSheetCommands(program: Command): void {
       'a preset amount (default: the customer enters it)',
       createArgumentParser(shopAmountSchema)
     )
-    .requiredOption('-o, --output <file>', 'the HTML file to write')
+    .addOption(createOutputOption('.html'))
     .action(runShopSheetCommand);
 }

@@ -1,5 +1,5 @@
 import { translateErrorCode, isErrorCode } from '@komadome/core';
-import { InvalidArgumentError } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import type { z } from 'zod';
 import { printError } from '../production/printError';
 
@@ -42,4 +42,18 @@ export function createArgumentParser<Value>(
       isErrorCode(message) ? translateErrorCode(message, 'en') : message
     );
   };
+}
+
+/** Requires extension, so that the file opens in the right program and replaces no file of another kind. */
+export function createOutputOption(extension: '.csv' | '.html'): Option {
+  return new Option('-o, --output <file>', `the ${extension} file to write`)
+    .makeOptionMandatory()
+    .argParser((path) => {
+      if (!path.toLowerCase().endsWith(extension)) {
+        throw new InvalidArgumentError(
+          `Expected a file name that ends in ${extension}.`
+        );
+      }
+      return path;
+    });
 }

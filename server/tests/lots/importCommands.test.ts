@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { readFile } from 'node:fs/promises';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { registerImportCommands } from '../../src/commands/importCommands';
 import {
   createImportTarget,
@@ -51,6 +51,20 @@ test('import-lots --dry-run lists the changes and writes nothing', async () => {
   expect(await target.context.store.lots.findMany({})).toMatchObject([
     { lat: 35 },
   ]);
+});
+
+test('import-lots writes nothing when npm has consumed --dry-run', async () => {
+  vi.stubEnv('npm_config_dry_run', 'true');
+  onTestFinished(() => vi.unstubAllEnvs());
+  const target = createImportTarget();
+
+  const { stdout } = await runCommand(target, 'import-lots', [
+    'name,lat,lng',
+    '京橋,35,139',
+  ]);
+
+  expect(stdout).toContain('Dry run');
+  expect(await target.context.store.lots.count({})).toBe(0);
 });
 
 test('import-lots reads the example in docs/importing.md, with progress', async () => {

@@ -151,6 +151,7 @@ test('names the path when PROCESSOR_URL has a wrong prefix', async () => {
 
 test.each([
   ['2020-02-30 -o kept.csv', {}, 'Expected a date as YYYY-MM-DD'],
+  ['2020-01-10 -o day.xlsx', {}, 'a file name that ends in .csv'],
   ['2020-01-10 -o missing/kept.csv', {}, 'its directory does not exist'],
   ['2020-01-10 -o kept.csv', { PROCESSOR_API_KEY: 'wrong' }, 'status 401'],
 ])(

@@ -94,6 +94,7 @@ test.each([
 test.each([
   [{ appPayable: false }, [], 'is not payable in the app'],
   [{ capacity: null }, [], '--stalls is required'],
+  [{}, ['-o', 'sheet.pdf'], 'a file name that ends in .html'],
   [{}, ['--stalls', '9-1'], 'ascending ranges'],
   [{}, ['--stalls', '1-99999'], '1 to 4 digits'],
 ])('refuses a lot with %j and %j', async (fields, options, message) => {
