@@ -20,7 +20,11 @@ export type LotStatus = z.infer<typeof lotStatusSchema>;
 
 /** 1 to 4 digits, half-width or full-width. Leading zeros are removed. */
 export const stallNoSchema = z
-  .string('invalid_stall_no')
+  // For a JSON number, the default message names the cause: a string is expected.
+  .string({
+    error: ({ input }) =>
+      typeof input === 'number' ? undefined : 'invalid_stall_no',
+  })
   .transform((input) => input.normalize('NFKC').trim())
   .pipe(z.string().regex(/^\d{1,4}$/, 'invalid_stall_no'))
   .transform((digits) => String(Number(digits)));

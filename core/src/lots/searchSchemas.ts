@@ -9,6 +9,7 @@ import {
   createListSchema,
   createQueryNumberSchema,
   queryBooleanSchema,
+  requestTimestampSchema,
   timestampSchema,
 } from '../schema';
 import { DAY_MS, toEpochMs } from '../time';
@@ -65,7 +66,7 @@ export const lotSearchResultSchema = createListSchema(lotSchema).extend({
 });
 
 export const estimateQuerySchema = z
-  .object({ entryAt: timestampSchema, exitAt: timestampSchema })
+  .object({ entryAt: requestTimestampSchema, exitAt: requestTimestampSchema })
   .refine((stay) => toEpochMs(stay.exitAt) >= toEpochMs(stay.entryAt), {
     error: 'exit_before_entry',
     path: ['exitAt'],

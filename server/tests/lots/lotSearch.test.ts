@@ -151,6 +151,12 @@ describe.each(['postgres', 'memory'])('on the %s store', (storage) => {
       });
     });
 
+    test('reads an offset whose plus sign was not percent-encoded', async () => {
+      expect(
+        await estimateFee(await server.createLot(), '2026-03-01T11:35:00 09:00')
+      ).toMatchObject({ feeYen: 1100 });
+    });
+
     test('prices exactly 31 days, under the lot’s cap', async () => {
       const lot = await server.createLot({
         sessionFeeCap: { maxYen: 1000, periodHours: 24, isRecurring: true },

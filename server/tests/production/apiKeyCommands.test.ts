@@ -46,6 +46,17 @@ test('list-api-keys prints the scope and the revocation, and no key', async () =
   expect(stdout).not.toContain(shop.apiKey);
 });
 
+test('POST /operator/api-keys refuses an admin key for one lot', async () => {
+  await expect(
+    deployment.instances[0].admin('createApiKey', {
+      body: { role: 'admin', lotId: 'kyobashi-2' },
+    })
+  ).rejects.toMatchObject({
+    status: 400,
+    message: expect.stringContaining('cannot be limited'),
+  });
+});
+
 test.each([
   ['create-api-key', "required option '--role <role>'"],
   ['create-api-key --role root', 'Allowed choices are machine'],
