@@ -9,21 +9,43 @@ import {
 
 const OSAKA = { lat: 34.7, lng: 135.5 };
 
+const FILES = [
+  [
+    ...STATION_LINES,
+    '12,12,渋谷(地下鉄),渋谷,しぶや,35.659,139.701,13,渋谷区道玄坂,0,NULL',
+    '13,13,湊,湊,みなと,34.570,135.460,27,堺市堺区出島町,0,NULL',
+  ],
+  [
+    ...MUNICIPALITY_LINES,
+    '13,東京都,13103,港区,みなとく,35.658,139.752,',
+    '27,大阪府,27107,大阪市 港区,おおさかし みなとく,34.664,135.461,',
+  ],
+  [
+    ...TOWN_LINES,
+    '26,26106,京都市下京区,,東塩小路町,,,34.987,135.759',
+    '3,3201,盛岡市,,上太田十文字,,,39.696,141.067',
+  ],
+];
+
 // prettier-ignore
 const SPELLINGS = {
-  '東京都渋谷区 渋谷駅': ['渋谷', '渋谷駅', 'しぶや', 'ｼﾌﾞﾔ', 'shibuya', ' ＳＨＩＢＵＹＡ ', 'Shibuya Station', 'sibuya', 'しぶ', 'JR渋谷駅', '渋谷駅 駐車場', '東京 渋谷', 'Shibuya Tokyo'],
+  '東京都渋谷区 渋谷駅': ['渋谷', '渋谷駅', 'しぶや', 'ｼﾌﾞﾔ', 'shibuya', ' ＳＨＩＢＵＹＡ ', 'Shibuya Station', 'sibuya', 'しぶ', 'JR渋谷駅', '渋谷駅 駐車場', '東京 渋谷', 'Shibuya Tokyo', 'Tokyo Shibuya', '渋谷えき', '渋谷駅前', '渋谷駅 東口', 'Shibuya Station east exit', 'shibuya stn', '山手線 渋谷駅', '東急渋谷駅', '渋谷 コインパーキング', '駐車場 渋谷', 'parking near Shibuya', 'Shibuya City'],
   '東京都千代田区 東京駅': ['tokyo', 'Tōkyō', 'toukyou', 'トーキョー', '東京都'],
   '東京都港区 新橋駅': ['shimbashi', 'shinbashi'],
   '東京都墨田区 押上駅': ['押上駅', 'スカイツリー'],
   '東京都千代田区 御茶ノ水駅': ['お茶の水'],
   '東京都千代田区 霞ケ関駅': ['霞ケ関', '霞が関'],
   '埼玉県川越市 霞ヶ関駅': ['霞ヶ関'],
-  '大阪府大阪市 京橋駅': ['大阪 京橋', '大阪府京橋', 'Kyobashi, Osaka'],
-  '東京都 渋谷区': ['渋谷区', '東京都渋谷区', 'Shibuya-ku'],
+  '大阪府大阪市 京橋駅': ['大阪 京橋', '大阪府京橋', 'Kyobashi, Osaka', 'Kyōbashi, Ōsaka-fu', '大阪京橋'],
+  '東京都 渋谷区': ['渋谷区', '東京都渋谷区', 'Shibuya-ku', '渋谷区役所', '東京都渋谷区未収録町1-2'],
+  '愛知県 名古屋市': ['愛知県', '愛知', 'あいち', 'Aichi Prefecture'],
+  '岩手県盛岡市 上太田十文字': ['盛岡市上太田十文字12-3'],
+  '東京都 港区': ['Minato City'],
+  '京都府京都市下京区 東塩小路町': ['京都市下京区烏丸通七条下る東塩小路町721'],
   '大阪府 大阪市中央区': ['大阪市中央区'],
-  '東京都千代田区 丸の内一丁目': ['丸の内1丁目', '丸ノ内１丁目', '丸の内', '丸の内１ー９ー１', '千代田区 丸の内一丁目9番1号 駒止ビル', '〒100-0005 東京都千代田区丸の内1-9-1', 'Marunouchi 1-chome', '1-9-1 Marunouchi', '1 Chome-9-1 Marunouchi, Chiyoda City, Tokyo 100-0005, Japan'],
+  '東京都千代田区 丸の内一丁目': ['丸の内1丁目', '丸ノ内１丁目', '丸の内', '丸の内１ー９ー１', '千代田区 丸の内一丁目9番1号 駒止ビル', '〒100-0005 東京都千代田区丸の内1-9-1', 'Marunouchi 1-chome', '1-9-1 Marunouchi', 'Tokyo, Chiyoda-ku, Marunouchi 1-9-1', '1-9-1 Marunouchi Chiyoda-ku Tokyo', '1 Chome-9-1 Marunouchi, Chiyoda City, Tokyo 100-0005, Japan'],
   '東京都千代田区 丸の内十一丁目': ['丸の内11丁目'],
-  '愛知県名古屋市中区 丸の内一丁目': ['愛知県名古屋市中区丸の内1', '中区丸の内1丁目', '名古屋市丸の内1丁目', '名古屋 丸の内', '1-2-3 Marunouchi, Naka-ku, Nagoya'],
+  '愛知県名古屋市中区 丸の内一丁目': ['愛知県名古屋市中区丸の内1', '中区丸の内1丁目', '名古屋市丸の内1丁目', '名古屋 丸の内', '1-2-3 Marunouchi, Naka-ku, Nagoya', 'Marunouchi 1-2-3, Nagoya-shi, Aichi'],
   '北海道札幌市中央区 北一条西二十丁目': ['北1条西20丁目'],
   '福島県伊達郡川俣町 大字小神荒屋敷': ['川俣町小神字荒屋敷12'],
 };
@@ -36,7 +58,7 @@ describe.each(['postgres', 'memory'])('on the %s store', (storage) => {
     (await server.visitor('listStations', { query: { bbox } })).items;
 
   beforeAll(async () => {
-    for (const lines of [STATION_LINES, MUNICIPALITY_LINES, TOWN_LINES]) {
+    for (const lines of FILES) {
       await importGazetteerText(server, lines);
     }
   });
@@ -122,6 +144,12 @@ describe.each(['postgres', 'memory'])('on the %s store', (storage) => {
     });
     expect(await geocode('鍛冶橋')).toEqual([]);
     expect(await geocode('呉服橋')).toMatchObject([{ lotId: lot.id }]);
+  });
+
+  test('a lot whose name ends in 駐車場 is found after its locality', async () => {
+    const { id } = await server.createLot({ name: '新橋駐車場' });
+
+    expect(await geocode('港区 新橋駐車場')).toMatchObject([{ lotId: id }]);
   });
 
   test.each(['万世橋', '東京タワー', '%', '---', "' or 1=1", '㍿'.repeat(200)])(

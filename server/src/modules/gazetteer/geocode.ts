@@ -7,20 +7,37 @@ import type { Tables } from '../../database/Store';
 import type { GazetteerEntryRow } from '../../database/tables';
 import { findMatchingKeys, type MatchingKey } from './findMatchingKeys';
 import { interpretQuery, type QueryInterpretation } from './interpretQuery';
+import { findPrefecture, getCapitalName } from './prefectures';
 import { createRanker, LOCAL_RADIUS_METERS, sortByRank } from './ranking';
 
 const MAX_RESULT_COUNT = 10;
+const SAME_STATION_RADIUS_METERS = 500;
+
+/** The gazetteer has no prefectures, so the name of one also matches its capital. */
+async function findCapitalKeys(
+  tables: Tables,
+  interpretation: QueryInterpretation,
+  center: Coordinates
+): Promise<MatchingKey[]> {
+  const prefecture = findPrefecture(interpretation.name);
+  if (!prefecture || interpretation.prefecture) {
+    return [];
+  }
+  const name = getCapitalName(prefecture);
+  const keys = await findMatchingKeys(tables, { name, prefecture }, center);
+  return keys.filter(({ isExact }) => isExact);
+}
 
 async function findEntries(
   tables: Tables,
   interpretation: QueryInterpretation,
   position: Coordinates | null
 ): Promise<GazetteerEntryRow[]> {
-  const keys = await findMatchingKeys(
-    tables,
-    interpretation,
-    position ?? TOKYO_STATION
-  );
+  const center = position ?? TOKYO_STATION;
+  const keys = [
+    ...(await findMatchingKeys(tables, interpretation, center)),
+    ...(await findCapitalKeys(tables, interpretation, center)),
+  ];
   const getRank = createRanker(keys, position);
   const bestKeys = new Map<string, MatchingKey>();
   for (const key of sortByRank(keys, getRank)) {
@@ -64,6 +81,23 @@ async function findEntriesInLocality(
   );
 }
 
+/** The station file lists some stations once for each railway company. */
+function removeRepeatedStations(
+  entries: GazetteerEntryRow[]
+): GazetteerEntryRow[] {
+  return entries.filter(
+    (entry, index) =>
+      entry.kind !== 'station' ||
+      !entries
+        .slice(0, index)
+        .some(
+          (other) =>
+            other.name === entry.name &&
+            calculateDistanceMeters(other, entry) <= SAME_STATION_RADIUS_METERS
+        )
+  );
+}
+
 /** Returns the gazetteer entries and lots that query names, best first. */
 export async function geocode(
   tables: Tables,
@@ -77,7 +111,7 @@ export async function geocode(
       position
     );
     if (entries.length > 0) {
-      return entries;
+      return removeRepeatedStations(entries);
     }
   }
   return [];

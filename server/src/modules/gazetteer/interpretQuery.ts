@@ -1,7 +1,7 @@
+import { listQueryTexts } from './listQueryTexts';
 import {
   findLeadingPrefecture,
   findPrefecture,
-  getShortName,
   type Prefecture,
 } from './prefectures';
 
@@ -13,16 +13,20 @@ export interface QueryInterpretation {
   locality?: string;
 }
 
-const COUNTRY_AND_POSTAL_CODE_PATTERN =
-  /^(日本[、,]\s*)?(〒?\s*\d{3}-?\d{4}\s*)?|(\s\d{3}-\d{4})?(,\s*japan)?$/gi;
-const GENERIC_WORD_PATTERN =
-  /^(jr|東京メトロ|都営|地下鉄)\s*|(\s*の?(周辺|付近|近く|駐車場|パーキング|parking))+$/gi;
+/** In Kyoto, directions such as 烏丸通七条下る stand between the ward and the town. */
+const STREET_DIRECTIONS_PATTERN = /(?<=区).+([上下][るル]|[東西]入[るル]?)/;
 
-/** English runs from the smallest place to the largest: "1-9-1 Marunouchi, Chiyoda-ku, Tokyo". */
+/** English runs from the smallest place to the largest, "1-9-1 Marunouchi, Chiyoda-ku, Tokyo", unless a prefecture leads. */
 function splitEnglishQuery(text: string): QueryInterpretation {
-  const [name = '', ...regions] = text.split(
-    text.includes(',') ? /\s*,\s*/ : /\s+(?=[^\d\s]+$)(?<!^[\d\s-]+)/
+  const parts = text.split(
+    text.includes(',')
+      ? /\s*,\s*/
+      : /\s+(?=[^\d\s]+$|\S+-(?:ku|shi)\s)(?<!^[\d\s-]+)|(?<=-(?:ku|shi))\s+/i
   );
+  if (findPrefecture(parts[0] ?? '') && !findPrefecture(parts.at(-1) ?? '')) {
+    parts.reverse();
+  }
+  const [name = '', ...regions] = parts;
   return {
     name: name.replace(/^(\d[\d-]*(?: ?ch[oō]me[\d-]*)?) (.+)/i, '$2 $1'),
     prefecture: findPrefecture(regions.at(-1) ?? ''),
@@ -30,41 +34,51 @@ function splitEnglishQuery(text: string): QueryInterpretation {
   };
 }
 
-/** Japanese runs from the largest place to the smallest: "大阪 本町", or "横浜市みなとみらい" without its ward. */
-function splitJapaneseQuery(text: string): QueryInterpretation {
+/** Japanese runs from the largest place to the smallest: "大阪 本町", "東京銀座", or "横浜市みなとみらい" without its ward. */
+function splitJapaneseQuery(text: string): QueryInterpretation[] {
   const prefecture = findLeadingPrefecture(text);
-  const localText = text.slice(prefecture?.name.length).trim();
+  const localText = text
+    .slice(prefecture?.name.length)
+    .replace(STREET_DIRECTIONS_PATTERN, '')
+    .trim();
   const [, locality, name = localText] =
-    /^(\S+)\s+(\D.*)/.exec(localText) ?? /^(.+?市)(.+)/.exec(localText) ?? [];
+    /^(\S+)\s+(\D.*)/.exec(localText) ??
+    /^(.+?市)(.+)/.exec(localText) ??
+    (findPrefecture(localText.slice(0, 2)) &&
+      /^(..)(\p{sc=Han}{2}.*)/u.exec(localText)) ??
+    [];
   const shortPrefecture = findPrefecture(locality ?? '');
-  return shortPrefecture
-    ? { name, prefecture: shortPrefecture }
-    : { name, prefecture, locality };
+  return [
+    { name: localText, prefecture },
+    shortPrefecture && !prefecture
+      ? { name, prefecture: shortPrefecture }
+      : { name, prefecture, locality },
+  ];
 }
 
-/** Returns the ways to read query, most literal first. */
+function isEnglish(text: string): boolean {
+  return /^[\p{sc=Latin}\d\s\p{P}]+$/u.test(text);
+}
+
+/** Returns the ways to read query, in the order in which to try them. */
 export function interpretQuery(query: string): QueryInterpretation[] {
-  const text = query
-    .normalize('NFKC')
-    .replace(COUNTRY_AND_POSTAL_CODE_PATTERN, '');
-  const placeText = text.replace(GENERIC_WORD_PATTERN, '');
-  const interpretations: QueryInterpretation[] = [
-    { name: text },
-    { name: placeText },
-  ];
-  const prefecture = findLeadingPrefecture(placeText);
-  if (prefecture) {
-    const name = placeText.slice(prefecture.name.length).trim();
-    interpretations.push({
-      name: name || getShortName(prefecture),
-      prefecture,
-    });
-  }
-  interpretations.push(
-    /^[\p{sc=Latin}\d\s\p{P}]+$/u.test(placeText)
-      ? splitEnglishQuery(placeText)
-      : splitJapaneseQuery(placeText)
+  const texts = listQueryTexts(query);
+  const splits = texts.flatMap((text) =>
+    isEnglish(text) ? splitEnglishQuery(text) : splitJapaneseQuery(text)
   );
+  const interpretations = [
+    // Read as one name, "Honmachi 4, Kochi" would match any Honmachi 4, because text after a block number is ignored.
+    ...texts
+      .filter((text) => isEnglish(text) && /\d.*,/.test(text))
+      .map(splitEnglishQuery),
+    ...texts.map((name) => ({ name })),
+    ...splits,
+    // An address whose town is unknown resolves to its ward or city.
+    ...splits.flatMap(({ name, prefecture }) => {
+      const [municipality] = /^.+?区|^.+?市/.exec(name) ?? [];
+      return municipality ? { name: municipality, prefecture } : [];
+    }),
+  ];
   return [
     ...new Map(
       interpretations.map((item) => [JSON.stringify(item), item])

@@ -1,3 +1,5 @@
+import { toSearchKey } from './searchKeys';
+
 export interface Prefecture {
   /** JIS X 0401. */
   code: number;
@@ -19,6 +21,20 @@ const ENGLISH_NAMES = {
   鹿児島県: 'Kagoshima', 沖縄県: 'Okinawa',
 };
 
+/** The capitals that are not named after their prefecture. */
+// prettier-ignore
+const CAPITAL_NAMES: Record<string, string> = {
+  北海道: '札幌市', 岩手県: '盛岡市', 宮城県: '仙台市', 茨城県: '水戸市', 栃木県: '宇都宮市', 群馬県: '前橋市',
+  埼玉県: 'さいたま市', 神奈川県: '横浜市', 石川県: '金沢市', 山梨県: '甲府市', 愛知県: '名古屋市', 三重県: '津市',
+  滋賀県: '大津市', 兵庫県: '神戸市', 島根県: '松江市', 香川県: '高松市', 愛媛県: '松山市', 沖縄県: '那覇市',
+};
+
+const SUFFIX_READINGS: Record<string, string> = {
+  都: 'to',
+  府: 'fu',
+  県: 'ken',
+};
+
 export const PREFECTURES: Prefecture[] = Object.entries(ENGLISH_NAMES).map(
   ([name, nameEn], index) => ({ code: index + 1, name, nameEn })
 );
@@ -31,13 +47,23 @@ export function getShortName({ name }: Prefecture): string {
   return name.replace(/[都府県]$/, '');
 }
 
-/** Accepts 大阪府, 大阪 and Osaka. */
-export function findPrefecture(text: string): Prefecture | undefined {
-  return PREFECTURES.find((prefecture) =>
+export function getCapitalName(prefecture: Prefecture): string {
+  return CAPITAL_NAMES[prefecture.name] ?? getShortName(prefecture);
+}
+
+const PREFECTURES_BY_KEY = new Map(
+  PREFECTURES.flatMap((prefecture) =>
     [
       prefecture.name,
       getShortName(prefecture),
-      prefecture.nameEn.toLowerCase(),
-    ].includes(text.toLowerCase())
-  );
+      prefecture.nameEn,
+      `${prefecture.nameEn} Prefecture`,
+      prefecture.nameEn + (SUFFIX_READINGS[prefecture.name.slice(-1)] ?? ''),
+    ].map((spelling) => [toSearchKey(spelling), prefecture])
+  )
+);
+
+/** Accepts 大阪府, 大阪, おおさか, Ōsaka-fu and Osaka Prefecture. */
+export function findPrefecture(text: string): Prefecture | undefined {
+  return PREFECTURES_BY_KEY.get(toSearchKey(text));
 }

@@ -7,6 +7,8 @@ import {
 import type { MatchingKey } from './findMatchingKeys';
 
 export const LOCAL_RADIUS_METERS = 50_000;
+/** A station this near to the office of a municipality of its name is that municipality's station. */
+const CITY_STATION_RADIUS_METERS = 5000;
 
 export function sortByRank<Item>(
   items: Item[],
@@ -28,10 +30,8 @@ export function createRanker(
   keys: MatchingKey[],
   position: Coordinates | null
 ): (key: MatchingKey, isSpelledAsTyped?: boolean) => number[] {
-  const municipalityPrefectures = new Set(
-    keys
-      .filter(({ kind, isExact }) => isExact && kind === 'municipality')
-      .map(({ prefectureCode }) => prefectureCode)
+  const municipalities = keys.filter(
+    ({ kind, isExact }) => isExact && kind === 'municipality'
   );
   return (key, isSpelledAsTyped = false) => {
     const distanceMeters = calculateDistanceMeters(
@@ -43,7 +43,12 @@ export function createRanker(
       key.isExact && (key.kind === 'station' || key.kind === 'municipality');
     // From Tokyo, 福岡 means the remote city, but 丸の内 means the local town and not a remote station.
     const isCityOrItsStation =
-      isDestination && municipalityPrefectures.has(key.prefectureCode);
+      isDestination &&
+      municipalities.some(
+        (municipality) =>
+          calculateDistanceMeters(municipality, key) <=
+          CITY_STATION_RADIUS_METERS
+      );
     return [
       Number(position !== null && isRemote && !isDestination),
       Number(!key.isExact),

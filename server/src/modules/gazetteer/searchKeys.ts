@@ -46,7 +46,7 @@ export function toSearchKey(text: string): string {
     .normalize('NFC')
     .toLowerCase()
     .replace(KANJI_NUMBER_PATTERN, parseKanjiNumber)
-    .replace(/大?字(?=.)/g, '')
+    .replace(/大?字/g, '')
     .replace(CONNECTING_PARTICLE_PATTERN, '')
     .replace(/御/g, 'お')
     .replace(/[ぁ-ゖァ-ヶ]+/g, (kana) => toRomaji(kana))
