@@ -108,13 +108,16 @@ export function registerApiRoutes(
     const compiledSchema = z.compile(schema);
     return (output) => JSON.stringify(compiledSchema.parse(output));
   });
-  // HTTP clients commonly send Content-Type: application/json on requests that have no body.
+  // HTTP clients commonly send a Content-Type on requests that have no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
     (request, body, done) => parseJson(request, body || '{}', done)
+  );
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(body.length > 0 ? new ApiError('unsupported_media_type') : null, {})
   );
   (Object.keys(ROUTES) as RouteName[]).forEach((name) =>
     registerRoute(app, context, name)

@@ -28,6 +28,25 @@ describe('errors', () => {
     });
   });
 
+  test.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'accepts an empty body of type %s',
+    async (contentType) => {
+      const { token } = await server.createUser();
+
+      const { status } = await sendRequest(server, {
+        method: 'POST',
+        path: '/auth/sign-out',
+        rawBody: '',
+        headers: {
+          authorization: `Bearer ${token}`,
+          'content-type': contentType,
+        },
+      });
+
+      expect(status).toBe(200);
+    }
+  );
+
   test('names the field that failed validation', async () => {
     const { error } = await sendRequest(server, {
       method: 'POST',
