@@ -7,6 +7,8 @@ import type { SocketServer } from '../realtime/rooms';
 /** One connection listens and the others publish. */
 const POOL_SIZE = 5;
 const POLL_INTERVAL_MS = 50;
+/** Bounds the time until a restored LISTEN is noticed. */
+const HEARTBEAT_INTERVAL_MS = 1000;
 const LISTEN_TIMEOUT_MS = 30_000;
 
 export interface SocketAdapter {
@@ -47,7 +49,12 @@ export async function attachSocketAdapter(
       namespace.sockets.forEach((socket) => socket.conn.close());
     })
   );
-  socketServer.adapter(createAdapter(pool, { errorHandler: onError }));
+  socketServer.adapter(
+    createAdapter(pool, {
+      errorHandler: onError,
+      heartbeatInterval: HEARTBEAT_INTERVAL_MS,
+    })
+  );
 
   async function close(): Promise<void> {
     // The events of this turn of the event loop are published at its end.
