@@ -10,7 +10,7 @@ const STYLES = `
   * { box-sizing: border-box; margin: 0; }
   body { width: 190mm; margin: 0 auto; display: grid; grid-template-columns: 95mm 95mm; align-content: start; background: #fff; color: #000; font: 10pt/1.4 "BIZ UDPGothic", "Hiragino Sans", "Noto Sans CJK JP", sans-serif; }
   section { display: flex; flex-direction: column; align-items: center; justify-content: center; min-height: 136mm; padding: 5mm; border: 0.2mm dashed #888; text-align: center; overflow-wrap: anywhere; break-inside: avoid; }
-  section:only-child { grid-column: span 2; zoom: 1.65; }
+  .shop { grid-column: span 2; zoom: 1.65; }
   h2 { font-size: 14pt; }
   svg { width: 66mm; height: 66mm; }
   .caption { margin-top: 3mm; }
@@ -43,7 +43,7 @@ async function renderLabel(
   const detailHtml = detail
     ? `<p class="caption">${escapeHtml(detail.caption)}</p><p class="value">${escapeHtml(detail.value)}</p>`
     : '';
-  return `<section>
+  return `<section class="${content.kind}">
 <h2>${escapeHtml(payee.name)}</h2><p lang="en">${escapeHtml(payee.nameEn ?? '')}</p>
 ${detailHtml}${svg}
 <p class="instruction">Komadome${escapeHtml(instruction)}</p><p lang="en">Scan with the Komadome app to pay</p>

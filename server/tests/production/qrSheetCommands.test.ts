@@ -57,6 +57,18 @@ test("each stall's code matches the number beside it, and the lot's name stays t
   );
 });
 
+test('a stall label that is reprinted alone keeps its size', async () => {
+  const lot = await deployment.instances[0].createLot();
+  const boxes = [];
+
+  for (const stalls of ['1-2', '1']) {
+    await readLabels('print-stall-qr', lot.id, '--stalls', stalls);
+    boxes.push(await page.locator('section').first().boundingBox());
+  }
+
+  expect(boxes[1]).toEqual(boxes[0]);
+});
+
 test('--stalls accepts ranges, full-width digits and leading zeros', async () => {
   const lot = await deployment.instances[0].createLot();
 
