@@ -43,6 +43,8 @@ function createProviderProps(
       dehydrateOptions: {
         shouldDehydrateQuery: ({ meta, state }) =>
           meta?.isPersisted === true && state.data !== undefined,
+        // A restored mutation has no function to run, and would block the later ones of its scope.
+        shouldDehydrateMutation: () => false,
       },
       hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     },

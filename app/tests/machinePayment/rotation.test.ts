@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
+import { waitForPersistence } from '../memberCard/launchMemberApp';
 import {
   buildList,
   buildMethod,
@@ -234,4 +235,22 @@ test('an out_of_range refusal under approximate location offers precise location
   await press('Turn on precise location');
 
   expect(device.state.systemSettingsOpenCount).toBe(1);
+});
+
+test('an app killed while a new series waited for an earlier request shows a code at its next launch', async () => {
+  const { api, seriesServer, relaunch } = await openQrScreen({
+    handlers: {
+      listTickets: () => buildList([buildTicket()]),
+      issueQrToken: () => new Promise(() => {}),
+    },
+  });
+  await press(/No ticket selected/);
+  await press(/¥300 off/, 'checkbox');
+  await waitForPersistence();
+  api.handlers.issueQrToken = seriesServer.handlers.issueQrToken;
+
+  await relaunch();
+  await press('Show QR');
+
+  expect(getDisplayedPayload()).toBe('series1:1');
 });
