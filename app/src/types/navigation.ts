@@ -10,6 +10,12 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+/** The choices that Retry restores and that a Payment does not record. */
+export interface RetryParams {
+  ticketIds?: string[];
+  presetAmountYen?: number;
+}
+
 export type RootStackParamList = {
   Welcome: undefined;
   /** tier is the membership that the user asked for; it is absent for "Sign in". */
@@ -22,11 +28,8 @@ export type RootStackParamList = {
   AddCard: { context: PaymentContext } | undefined;
   LinkWallet: undefined;
   MachinePayment: { methodId?: string; ticketIds?: string[] } | undefined;
-  /** Retry restores ticketIds and presetAmountYen. */
-  PaymentResult: {
+  PaymentResult: RetryParams & {
     paymentId: string;
-    ticketIds?: string[];
-    presetAmountYen?: number;
     /** Result covers a screen that did not start the payment, and Done returns to it. */
     isInterruption?: boolean;
   };

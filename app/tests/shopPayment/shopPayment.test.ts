@@ -1,5 +1,6 @@
 import { ERRORS } from '@komadome/core';
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { ConnectionError } from '../../src/services/RequestError';
 import { pressGuardedButton } from '../checkout/pressGuardedButton';
 import {
@@ -7,9 +8,16 @@ import {
   buildMethod,
   buildPayment,
   CLIENT_CONFIG,
+  FULL_MEMBER,
   LIGHT_USER,
 } from '../support/entities';
-import { applyChange, fillField, press, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  applyChange,
+  fillField,
+  press,
+  renderApp,
+} from '../support/renderApp';
 
 const AMOUNT_LABEL = 'Amount (yen)';
 const SHOP = {
@@ -183,6 +191,37 @@ test('rescanning while the request is in flight reuses its idempotency key', asy
   expect(screen.getByText('Not paid')).toBeOnTheScreen();
 });
 
+test("the screen pays with its own key once a reservation's unresolved key has been presented", async () => {
+  const reservationKey = randomUUID();
+  const reservationPayment = buildPayment({
+    id: 'payment-2',
+    context: 'reservation',
+    channel: 'app',
+  });
+  const { api, paymentGateway, storage, relaunch } = await openShop({
+    path: '/1100',
+    handlers: { getPayment: () => reservationPayment },
+  });
+  storage.set(
+    `paymentReferences:${FULL_MEMBER.id}`,
+    JSON.stringify([{ kind: 'idempotencyKey', id: reservationKey }])
+  );
+  await relaunch();
+  api.handlers.listPayments = () => buildList([reservationPayment]);
+  paymentGateway.paymentResults.push(
+    'idempotency_conflict',
+    new Promise(() => {})
+  );
+
+  await pressGuardedButton('Pay ¥1,100');
+  await pressGuardedButton('Done');
+  await pressGuardedButton('Pay ¥1,100');
+
+  expect(
+    paymentGateway.calls.map(([, , key]) => key === reservationKey)
+  ).toEqual([true, false]);
+});
+
 test('Back is blocked while the payment request is in flight', async () => {
   const { paymentGateway } = await openShop({ path: '/1100' });
   paymentGateway.paymentResults.push(new Promise(() => {}));
@@ -204,10 +243,13 @@ test('Retry refills a typed amount', async () => {
   expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('1100');
 });
 
-test('Retry keeps a preset amount fixed', async () => {
-  const { paymentGateway } = await openShop({ path: '/1100' });
-  paymentGateway.paymentResults.push(DECLINED_PAYMENT);
+test('Retry keeps a preset amount fixed, also for a payment that was recovered on Home', async () => {
+  const { api, paymentGateway } = await openShop({ path: '/1100' });
+  paymentGateway.paymentResults.push(new ConnectionError('timeout'));
   await pressGuardedButton('Pay ¥1,100');
+  await press('Back');
+  api.handlers.listPayments = () => buildList([DECLINED_PAYMENT]);
+  await advanceTime(3000);
 
   await pressGuardedButton('Retry');
 

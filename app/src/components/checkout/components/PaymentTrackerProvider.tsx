@@ -34,16 +34,12 @@ export function PaymentTrackerProvider({
       new PaymentTracker(
         offlineCache,
         `paymentReferences:${userId}`,
-        (payment, ticketIds) => {
+        (payment, retryParams) => {
           queryClient.setQueryData(
             buildQueryKey('getPayment', { params: { id: payment.id } }, userId),
             payment
           );
           const route = navigationRef.getCurrentRoute();
-          const presetAmountYen =
-            route?.name === 'ShopPayment'
-              ? route.params.presetAmountYen
-              : undefined;
           const isInterruption = !PAYING_SCREENS[payment.context].includes(
             route?.name
           );
@@ -53,8 +49,7 @@ export function PaymentTrackerProvider({
           navigationRef.dispatch(
             openScreen('PaymentResult', {
               paymentId: payment.id,
-              ticketIds,
-              presetAmountYen,
+              ...retryParams,
               isInterruption,
             })
           );

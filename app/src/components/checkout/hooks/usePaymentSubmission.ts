@@ -11,6 +11,7 @@ import { useBackGuard } from '../../../hooks/useBackGuard';
 import { useServices } from '../../../providers/ServicesContext';
 import type { PaymentOrder } from '../../../services/PaymentGateway';
 import { hasErrorCode, isRefusal } from '../../../services/RequestError';
+import type { RetryParams } from '../../../types/navigation';
 import { usePaymentTracker } from '../components/PaymentTrackerProvider';
 import { PAYMENT_DEPENDENT_ROUTES } from '../utils/paymentRoutes';
 
@@ -27,7 +28,9 @@ export function useIsSubmittingPayment(): boolean {
  * Sends a payment and replaces the calling screen with Result. After any error it is safe to send again,
  * because every attempt uses the same idempotency key until the outcome is known.
  */
-export function usePaymentSubmission(): PaymentSubmission {
+export function usePaymentSubmission(
+  retryParams?: RetryParams
+): PaymentSubmission {
   const { paymentGateway } = useServices();
   const tracker = usePaymentTracker();
   const invalidateRoutes = useInvalidateRoutes();
@@ -46,14 +49,14 @@ export function usePaymentSubmission(): PaymentSubmission {
   const mutation = useMutation({
     mutationKey: MUTATION_KEY,
     async mutationFn(order: PaymentOrder) {
-      const isParking = order.context === 'parking';
-      const idempotencyKey = isParking
-        ? buildParkingIdempotencyKey(order)
-        : await getScreenKey();
+      const idempotencyKey =
+        order.context === 'parking'
+          ? buildParkingIdempotencyKey(order)
+          : await getScreenKey();
       await tracker.holdReference({
         kind: 'idempotencyKey',
         id: idempotencyKey,
-        ticketIds: isParking ? order.ticketIds : undefined,
+        retryParams,
       });
       try {
         tracker.presentPayment(
@@ -61,6 +64,10 @@ export function usePaymentSubmission(): PaymentSubmission {
           await paymentGateway.pay(order, idempotencyKey)
         );
       } catch (error) {
+        if (hasErrorCode(error, 'idempotency_conflict')) {
+          // The key belongs to another order. This one needs its own once that payment has been presented.
+          screenKey.current = uuid.v4();
+        }
         // Either code can hide a payment that an earlier attempt made.
         if (
           isRefusal(error) &&

@@ -3,6 +3,7 @@ import {
   readCachedJson,
   type OfflineCache,
 } from '../../../services/OfflineCache';
+import type { RetryParams } from '../../../types/navigation';
 import { Emitter } from '../../../utils/Emitter';
 
 /** Something that may lead to a payment result that the user has not seen. */
@@ -10,8 +11,7 @@ export interface PaymentReference {
   /** The user has seen the success of a reversiblePayment, but the machine can still reverse it. */
   kind: 'series' | 'idempotencyKey' | 'payment' | 'reversiblePayment';
   id: string;
-  /** The selected tickets, which Retry restores. */
-  ticketIds?: string[];
+  retryParams?: RetryParams;
 }
 
 /**
@@ -30,7 +30,7 @@ export class PaymentTracker {
     private readonly cacheKey: string,
     private readonly openResult: (
       payment: Payment,
-      ticketIds?: string[]
+      retryParams?: RetryParams
     ) => void
   ) {
     this.restoration = readCachedJson<PaymentReference[]>(cache, cacheKey).then(
@@ -51,9 +51,9 @@ export class PaymentTracker {
   /** Records that a Result screen shows paymentId. */
   holdPayment(
     paymentId: string,
-    ticketIds = this.references.get(paymentId)?.ticketIds
+    retryParams = this.references.get(paymentId)?.retryParams
   ): void {
-    void this.holdReference({ kind: 'payment', id: paymentId, ticketIds });
+    void this.holdReference({ kind: 'payment', id: paymentId, retryParams });
     this.presentedPaymentIds.add(paymentId);
   }
 
@@ -90,10 +90,10 @@ export class PaymentTracker {
 
   /** Opens the Result screen. A repeated call has no effect until referenceId is held again. */
   presentPayment(referenceId: string, payment: Payment): void {
-    const ticketIds = this.references.get(referenceId)?.ticketIds;
+    const retryParams = this.references.get(referenceId)?.retryParams;
     if (this.deleteReference(referenceId) || !this.wasPresented(payment.id)) {
-      this.holdPayment(payment.id, ticketIds);
-      this.openResult(payment, ticketIds);
+      this.holdPayment(payment.id, retryParams);
+      this.openResult(payment, retryParams);
     }
   }
 

@@ -116,7 +116,7 @@ export class TokenSeriesClient {
     await this.tracker.holdReference({
       kind: 'series',
       id: seriesId,
-      ticketIds: this.selection.ticketIds,
+      retryParams: { ticketIds: this.selection.ticketIds },
     });
     this.seriesId = seriesId;
     this.tokens = [token];

@@ -48,7 +48,9 @@ export function useParkingCheckout(
   const range = usePaymentRange(lotQuery.data, useDevicePosition(isLightUser));
   const isInRange =
     !isLightUser || (lotQuery.data !== undefined && !range.disabledReason);
-  const submission = usePaymentSubmission();
+  const tickets = useTicketSelection(params.ticketIds);
+  const ticketIds = tickets.selectedTickets.map(({ id }) => id);
+  const submission = usePaymentSubmission({ ticketIds });
   const quoteState = useQuote(
     params,
     range.position,
@@ -59,7 +61,6 @@ export function useParkingCheckout(
   );
 
   const fee = quoteState.quote ?? ZERO_FEE;
-  const tickets = useTicketSelection(params.ticketIds);
   const discount = calculateTicketDiscount(tickets.selectedTickets, fee);
   const netYen = fee.feeYen - discount.discountYen;
   const methods = useMethodSelection('parking', netYen, params.methodId);
@@ -80,7 +81,7 @@ export function useParkingCheckout(
         sessionId,
         quoteVersion,
         methodId: netYen > 0 ? methods.method?.id : null,
-        ticketIds: tickets.selectedTickets.map(({ id }) => id),
+        ticketIds,
         position: range.position,
       }),
   };

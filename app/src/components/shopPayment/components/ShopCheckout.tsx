@@ -47,7 +47,7 @@ export function ShopCheckout({
     amountYen,
     initialMethodId
   );
-  const submission = usePaymentSubmission();
+  const submission = usePaymentSubmission({ presetAmountYen });
 
   function submitPayment(): void {
     const methodId = methodSelection.method?.id;
