@@ -9,7 +9,7 @@
     <link rel="stylesheet" href="./simulator/simulator.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p style="padding: 24px">Loading the simulator…</p></div>
     <script type="module" src="./simulator/main.tsx"></script>
   </body>
 </html>

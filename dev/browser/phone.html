@@ -9,7 +9,9 @@
     <link rel="stylesheet" href="./phone/phone.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p style="margin: auto; font-family: sans-serif">Loading the app…</p>
+    </div>
     <script type="module" src="./phone/main.tsx"></script>
   </body>
 </html>

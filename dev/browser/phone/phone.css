@@ -9,6 +9,8 @@ body,
 }
 #root {
   display: flex;
+  /* As on a phone, only inputs and selectable text can be selected. */
+  user-select: none;
 }
 * {
   scrollbar-width: none;

@@ -6,6 +6,7 @@ import {
   SelectField,
   SimulatorPanel,
 } from '../controls';
+import { parseIntegerField } from '../parseIntegerField';
 import { readDisplayedCode } from '../readDisplayedCode';
 import {
   createTerminalCaller,
@@ -27,15 +28,6 @@ interface TerminalProps {
   lotId: string;
 }
 
-/** Returns null for a blank field. */
-function parseAmountYen(text: string): number | null {
-  const digits = text.normalize('NFKC').replace(/[\s,¥円]/g, '');
-  if (!/^\d*$/.test(digits)) {
-    throw new Error('Enter the purchase in whole yen, or leave it blank.');
-  }
-  return digits ? Number(digits) : null;
-}
-
 function CardReader({ lotId }: TerminalProps): ReactNode {
   const { phoneWindow } = useSimulator();
   const { renderButton, display } = usePanelActions();
@@ -46,7 +38,7 @@ function CardReader({ lotId }: TerminalProps): ReactNode {
     const { pointsEarned, benefits } = await callAsFacility('scanMemberCard', {
       body: {
         transactionId: crypto.randomUUID(),
-        amountYen: parseAmountYen(amountText),
+        amountYen: parseIntegerField('The purchase', amountText),
         scanPayload: await readDisplayedCode(phoneWindow, format),
       },
     });

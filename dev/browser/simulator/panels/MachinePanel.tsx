@@ -1,12 +1,14 @@
 import {
   formatYen,
   MINUTE_MS,
+  stallNoSchema,
   toIsoTimestamp,
   type MachineQuote,
 } from '@komadome/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { CatalogField, InputField, SimulatorPanel } from '../controls';
+import { parseIntegerField } from '../parseIntegerField';
 import { readDisplayedCode } from '../readDisplayedCode';
 import { createTerminalCaller, getServerTimeMs } from '../simulatorApi';
 import { useSimulator } from '../SimulatorContext';
@@ -26,7 +28,8 @@ async function buildEvent(
 function Machine({ lotId }: { lotId: string }): ReactNode {
   const { phoneWindow } = useSimulator();
   const { renderButton, display } = usePanelActions();
-  const [stallNo, setStallNo] = useState('12');
+  const [stallText, setStallText] = useState('12');
+  const stallNo = stallNoSchema.safeParse(stallText).data ?? stallText;
   const [minutesAgo, setMinutesAgo] = useState('0');
   const [ticketCode, setTicketCode] = useState('');
   const [transactionId, setTransactionId] = useState<string | null>(null);
@@ -73,8 +76,9 @@ function Machine({ lotId }: { lotId: string }): ReactNode {
   }
 
   async function parkCar(): Promise<string> {
+    const minutes = parseIntegerField('Minutes ago', minutesAgo) ?? 0;
     const { endedAt } = await callAsMachine('recordEntry', {
-      body: { ...(await buildEvent(Number(minutesAgo) || 0)), stallNo },
+      body: { ...(await buildEvent(minutes)), stallNo },
     });
     return endedAt
       ? 'That entry is older than the last event of this stall, so its stay has already ended.'
@@ -98,7 +102,7 @@ function Machine({ lotId }: { lotId: string }): ReactNode {
   return (
     <>
       <div className="row">
-        <InputField label="Stall" value={stallNo} onChange={setStallNo} />
+        <InputField label="Stall" value={stallText} onChange={setStallText} />
         <InputField
           label="Ticket code (optional)"
           value={ticketCode}
