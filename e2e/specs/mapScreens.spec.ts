@@ -1,4 +1,4 @@
-import { translateErrorCode, LANGUAGES } from '@komadome/core';
+import { LANGUAGES } from '@komadome/core';
 import { expect, test } from '../support/fixtures';
 import {
   getFallbackPin,
@@ -8,6 +8,7 @@ import {
   openMap,
   typeSearchText,
 } from '../support/mapControls';
+import { expectErrorText } from '../support/parkingSteps';
 
 for (const language of LANGUAGES) {
   const selectText = (en, ja) => ({ en, ja })[language];
@@ -165,16 +166,12 @@ for (const language of LANGUAGES) {
     const payButton = phone.getButton(t('map.detail.payHere'));
     await typeSearchText(phone, yaesu);
     await phone.press(new RegExp(`^${yaesu}.*${selectText('Chuo', '中央区')}`));
-    await expect(
-      phone.getText(translateErrorCode('out_of_range', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'out_of_range');
     await expect(payButton).toBeDisabled();
     await phone.auditScreen('lot-detail-out-of-range');
 
     await phone.setPermission('location', 'undetermined');
-    await expect(
-      phone.getText(translateErrorCode('location_required', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'location_required');
     await expect(payButton).toBeDisabled();
     await phone.auditScreen('lot-detail-no-location');
 

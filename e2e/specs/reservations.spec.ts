@@ -1,25 +1,13 @@
-import { translateErrorCode, LANGUAGES } from '@komadome/core';
-import { randomUUID } from 'node:crypto';
+import { LANGUAGES } from '@komadome/core';
+import {
+  bookStall,
+  RESERVABLE_LOT_ID,
+  toTimestamp,
+} from '../support/bookStall';
 import { expect, test } from '../support/fixtures';
+import { expectErrorText } from '../support/parkingSteps';
 
-/** One stall at ¥300 per 30 minutes, capped at ¥3,000. */
-const LOT_ID = 'kajibashi-reserved';
 const LOT_NAME = /Kajibashi|鍛冶橋/;
-
-const toTimestamp = (dayAndTime) =>
-  new Date(`2027-02-${dayAndTime}+09:00`).toISOString();
-
-function bookStall(user, start, end, lotId = LOT_ID) {
-  return user.call('createReservation', {
-    headers: { 'idempotency-key': randomUUID() },
-    body: {
-      lotId,
-      startAt: toTimestamp(start),
-      endAt: toTimestamp(end),
-      methodId: user.methodId,
-    },
-  });
-}
 
 const getRadio = (phone, name) => phone.page.getByRole('radio', { name });
 
@@ -63,9 +51,7 @@ for (const language of LANGUAGES) {
       { times: 1 }
     );
     await firstPayButton.click();
-    await expect(
-      phone.getText(translateErrorCode('slot_unavailable', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'slot_unavailable');
     expect((await user.call('listPayments')).items).toEqual([]);
     expect(
       server.processor.ledger.summariseCharges().slice(chargeCount)
@@ -124,7 +110,10 @@ for (const language of LANGUAGES) {
     await bookStall(user, '06T10:00', '06T16:00');
     await server.advanceClock(105 * 60);
     await server.parkCar(
-      await server.createKeyCaller({ role: 'machine', lotId: LOT_ID }),
+      await server.createKeyCaller({
+        role: 'machine',
+        lotId: RESERVABLE_LOT_ID,
+      }),
       { stallNo: '1', minutesAgo: 0 }
     );
     await phone.launch({ language, user });
@@ -140,6 +129,7 @@ for (const language of LANGUAGES) {
     await phone.auditScreen('reservation-cancel-late');
     await phone.press(t('reservations.cancel.confirmWithoutRefund'));
     await phone.press(t('common.done'));
+    await expect(phone.getButton(t('reservations.card.lot'))).toHaveCount(2);
 
     await phone.press(t('reservations.card.lot'));
     await expect(
@@ -178,11 +168,7 @@ test('a lot is found by place name without location, and Retry after a decline b
   });
   await phone.launch({
     user,
-    permissions: {
-      location: 'denied',
-      camera: 'granted',
-      notifications: 'granted',
-    },
+    permissions: { location: 'denied' },
   });
   await phone.press('Reserve');
   await phone.press('New reservation');

@@ -1,20 +1,9 @@
-import { translateErrorCode, LANGUAGES } from '@komadome/core';
-import { randomUUID } from 'node:crypto';
+import { LANGUAGES } from '@komadome/core';
 import { TEST_LOGINS } from '../../dev/testData';
+import { bookStall } from '../support/bookStall';
 import { expect, test } from '../support/fixtures';
+import { expectErrorText, resumeApp } from '../support/parkingSteps';
 import { verifyPhone } from '../support/verifyPhone';
-
-function reserveStall(user, startTime, endTime) {
-  return user.call('createReservation', {
-    headers: { 'idempotency-key': randomUUID() },
-    body: {
-      lotId: 'takaracho',
-      startAt: `2027-02-01T${startTime}:00+09:00`,
-      endAt: `2027-02-01T${endTime}:00+09:00`,
-      methodId: user.methodId,
-    },
-  });
-}
 
 async function listNotificationTitles(phone) {
   return (await phone.getDeviceState()).scheduledNotifications.map(
@@ -80,9 +69,7 @@ for (const language of LANGUAGES) {
     await phone.getField(t('auth.phone.label')).fill(TEST_LOGINS.light.phone);
     await expect(phone.getText(t('settings.phone.unchanged'))).toBeVisible();
     await verifyPhone(phone, server, TEST_LOGINS.full.phone);
-    await expect(
-      phone.getText(translateErrorCode('phone_in_use', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'phone_in_use');
     await phone.auditScreen('change-phone');
     await verifyPhone(phone, server, '+818055556666');
     await expect(phone.getText(t('settings.phone.changed'))).toBeVisible();
@@ -127,8 +114,8 @@ for (const language of LANGUAGES) {
       body: { purpose: 'machinePay' },
     });
     await server.scanAtMachine(lot, qrPayload);
-    await reserveStall(user, '15:00', '16:00');
-    await reserveStall(user, '18:00', '20:00');
+    await bookStall(user, '01T15:00', '01T16:00');
+    await bookStall(user, '01T18:00', '01T20:00');
     await phone.launch({
       language,
       user,
@@ -145,8 +132,7 @@ for (const language of LANGUAGES) {
     await expect.poll(() => listNotificationTitles(phone)).toHaveLength(2);
     await phone.auditScreen('reminders');
     await server.removeCar(lot);
-    await phone.setForeground(false);
-    await phone.setForeground(true);
+    await resumeApp(phone);
     await expect
       .poll(() => listNotificationTitles(phone))
       .toEqual([t('reminders.freeCancellation.title', { time: '17:00' })]);
@@ -159,9 +145,7 @@ for (const language of LANGUAGES) {
       500
     );
     await phone.press(t('settings.deletion.title'));
-    await expect(
-      phone.getText(translateErrorCode('deletion_blocked_by_payment', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'deletion_blocked_by_payment');
     await expect(phone.getButton(t('settings.deletion.action'))).toBeDisabled();
     await phone.auditScreen('delete-account-blocked');
     await user.call('cancelPayment', { params: { id: payment.id } });

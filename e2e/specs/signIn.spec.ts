@@ -1,6 +1,7 @@
-import { translateErrorCode, LANGUAGES } from '@komadome/core';
+import { LANGUAGES } from '@komadome/core';
 import { TEST_LOGINS } from '../../dev/testData';
 import { expect, test } from '../support/fixtures';
+import { expectErrorText } from '../support/parkingSteps';
 import { verifyPhone } from '../support/verifyPhone';
 
 for (const language of LANGUAGES) {
@@ -16,9 +17,7 @@ for (const language of LANGUAGES) {
     await phone.press(t('auth.lightSignUp'));
     await phone.getField(t('auth.phone.label')).fill('03-1234-5678');
     await phone.press(t('auth.phone.send'));
-    await expect(
-      phone.getText(translateErrorCode('invalid_phone', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'invalid_phone');
     await phone.getField(t('auth.phone.label')).fill('+81 80 1234 5678');
     await expect(phone.getField(t('auth.phone.label'))).toHaveValue(
       '080-1234-5678'
@@ -32,9 +31,7 @@ for (const language of LANGUAGES) {
     await phone
       .getField(t('auth.code.label'))
       .fill(verificationCode === '123456' ? '654321' : '123456');
-    await expect(
-      phone.getText(translateErrorCode('sms_code_incorrect', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'sms_code_incorrect');
     await phone.auditScreen('sms-code');
 
     await phone.getField(t('auth.code.label')).fill(verificationCode);
@@ -43,9 +40,7 @@ for (const language of LANGUAGES) {
       .click();
     await phone.getField(t('auth.profile.birthDate')).fill('2999/01/01');
     await phone.press(t('auth.profile.becomeMember'));
-    await expect(
-      phone.getText(translateErrorCode('invalid_email', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'invalid_email');
     await phone.auditScreen('profile-full');
 
     await phone.page
