@@ -5,10 +5,12 @@ import { openSettings } from '../settings/openSettings';
 import { FULL_MEMBER, LIGHT_USER } from '../support/entities';
 import { applyChange, fillField, press } from '../support/renderApp';
 
-async function submitUpgrade(upgradeMe, fields) {
+const UPGRADED_USER = { ...FULL_MEMBER, id: LIGHT_USER.id };
+
+async function submitUpgrade(handlers, fields) {
   const app = await openSettings(['Upgrade to full member'], {
     user: LIGHT_USER,
-    handlers: { upgradeMe },
+    handlers,
   });
   for (const [label, text] of Object.entries({
     Name: '山田 太郎',
@@ -23,10 +25,13 @@ async function submitUpgrade(upgradeMe, fields) {
 }
 
 test('a future birth date and a bad email are shown together', async () => {
-  const { api } = await submitUpgrade(undefined, {
-    'Birth date': '20300101',
-    Email: 'taro@',
-  });
+  const { api } = await submitUpgrade(
+    {},
+    {
+      'Birth date': '20300101',
+      Email: 'taro@',
+    }
+  );
 
   expect(screen.getByText(ERRORS.invalid_birth_date.en)).toBeOnTheScreen();
   expect(screen.getByText(ERRORS.invalid_email.en)).toBeOnTheScreen();
@@ -34,7 +39,9 @@ test('a future birth date and a bad email are shown together', async () => {
 });
 
 test('a pending upgrade can be neither repeated with the return key nor discarded', async () => {
-  const { api } = await submitUpgrade(() => new Promise(() => {}));
+  const { api } = await submitUpgrade({
+    upgradeMe: () => new Promise(() => {}),
+  });
 
   await applyChange(screen.getByLabelText('Email').props.onSubmitEditing);
   await press('Back');
@@ -45,13 +52,28 @@ test('a pending upgrade can be neither repeated with the return key nor discarde
 });
 
 test('an upgrade whose response was lost still shows in Settings', async () => {
-  await submitUpgrade((_request, api) => {
-    api.handlers.getMe = () => ({ ...FULL_MEMBER, id: LIGHT_USER.id });
-    throw new TypeError('Network request failed');
+  await submitUpgrade({
+    upgradeMe(_request, api) {
+      api.handlers.getMe = () => UPGRADED_USER;
+      throw new TypeError('Network request failed');
+    },
   });
 
   await press('Back');
   await pressGuardedButton('Discard');
+
+  expect(screen.getByText('Full member')).toBeOnTheScreen();
+});
+
+test('a getMe response that predates the upgrade does not undo it', async () => {
+  const resolvers = [];
+  await submitUpgrade({
+    getMe: () => new Promise((resolve) => resolvers.push(resolve)),
+    upgradeMe: () => UPGRADED_USER,
+  });
+
+  await applyChange(() => resolvers[0](LIGHT_USER));
+  await press('Settings', 'tab');
 
   expect(screen.getByText('Full member')).toBeOnTheScreen();
 });

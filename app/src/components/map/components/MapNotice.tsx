@@ -1,4 +1,3 @@
-import { isPositionInaccurate } from '@komadome/core';
 import Locate from 'lucide-react-native/icons/locate';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -33,8 +32,7 @@ export function MapNotice({
       </Notice>
     );
   }
-  const { position } = devicePosition;
-  return position && !destination && isPositionInaccurate(position) ? (
+  return devicePosition.isInaccurate && !destination ? (
     <Notice icon={Locate} message={t('map.notices.inaccurate')} />
   ) : null;
 }
