@@ -98,9 +98,7 @@ test('a slot that is taken meanwhile blocks the window without shortening it', a
 test('the review follows the end of free cancellation and the start time', async () => {
   const app = await openReviewStep();
   await resumeAt(app, '01T15:00');
-  expect(
-    screen.getByText(/Free to cancel until Today 15:00/)
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/Free to cancel until 15:00/)).toBeOnTheScreen();
 
   await advanceTime(500);
   expect(screen.getByText(/no refund if you cancel/)).toBeOnTheScreen();

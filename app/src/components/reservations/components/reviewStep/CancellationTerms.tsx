@@ -13,9 +13,7 @@ export function CancellationTerms({ startMs }: Props): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isFree = useIsCancellationFree(startMs);
-  const time = formatter.formatDayAndTime(
-    getFreeCancellationDeadlineMs(startMs)
-  );
+  const time = formatter.formatTime(getFreeCancellationDeadlineMs(startMs));
   return (
     <AppText
       variant="small"
