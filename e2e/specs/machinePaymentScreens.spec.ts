@@ -1,6 +1,7 @@
-import { translateErrorCode, LANGUAGES } from '@komadome/core';
+import { LANGUAGES } from '@komadome/core';
 import { TEST_LOGINS } from '../../dev/testData';
 import { expect, test } from '../support/fixtures';
+import { expectErrorText, expectText } from '../support/parkingSteps';
 
 for (const language of LANGUAGES) {
   test(`a member pays with a ticket after a decline, and the machine reverses it (${language}) @screens`, async ({
@@ -32,16 +33,12 @@ for (const language of LANGUAGES) {
         ticketCodes: ['AAAAAAAAAAAA'],
       })
     ).rejects.toMatchObject({ code: 'ticket_not_found' });
-    await expect(
-      phone.getText(translateErrorCode('ticket_not_found', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'ticket_not_found');
     await phone.auditScreen('machine-qr-refused');
 
     server.processor.scriptedChargeOutcomes.push('declined');
     await server.scanAtMachine(lot, await phone.readDisplayedCode());
-    await expect(
-      phone.getText(translateErrorCode('payment_declined', language))
-    ).toBeVisible();
+    await expectErrorText(phone, 'payment_declined');
     await phone.auditScreen('result-declined');
 
     await phone.press(t('checkout.result.retry'));
@@ -50,12 +47,7 @@ for (const language of LANGUAGES) {
       await phone.readDisplayedCode('QRCode', payload)
     );
     expect(netYen).toBe(800);
-    await expect(
-      page.getByRole('heading', {
-        name: t('checkout.result.paid'),
-        exact: true,
-      })
-    ).toBeVisible();
+    await expectText(phone, 'checkout.result.paid');
     await expect(
       phone.getText(t('checkout.result.balance', { balance: '' }))
     ).toBeVisible();
@@ -107,11 +99,6 @@ for (const language of LANGUAGES) {
 
     await phone.press(t('checkout.result.continueApproval'));
     await approveButton.click();
-    await expect(
-      page.getByRole('heading', {
-        name: t('checkout.result.paid'),
-        exact: true,
-      })
-    ).toBeVisible();
+    await expectText(phone, 'checkout.result.paid');
   });
 }

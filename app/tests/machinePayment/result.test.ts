@@ -184,6 +184,19 @@ test('a tap just after Result appears does not close it', async () => {
   expect(countPaidResults()).toBe(1);
 });
 
+test('a reversed payment stops asking for the fee once it is paid in cash', async () => {
+  const session = { ...UNPAID_SESSION };
+  const app = await openQrScreen({ handlers: { getSession: () => session } });
+  await publishPayment(app, REVERSED_FIELDS);
+  expect(screen.getAllByText(/still unpaid|Retry/)).toHaveLength(2);
+
+  session.status = 'paid';
+  await advanceTime(3500);
+
+  expect(screen.getByText('Payment reversed')).toBeOnTheScreen();
+  expect(screen.queryAllByText(/still unpaid|Retry/)).toHaveLength(0);
+});
+
 describe('a machine reversal after Done', () => {
   async function payAndPressDone(session = UNPAID_SESSION) {
     const app = await openQrScreen({ handlers: { getSession: () => session } });

@@ -1,7 +1,14 @@
-import { formatYen, type Payment, type ReversalReason } from '@komadome/core';
+import {
+  findSessionError,
+  formatYen,
+  type Payment,
+  type ReversalReason,
+} from '@komadome/core';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { POLL_INTERVAL_MS, useApiQuery } from '../../../../hooks/useApiQuery';
+import { useIsScreenActive } from '../../../../hooks/useIsScreenActive';
 import { AppText, Banner, Button, Screen } from '../../../common';
 import { PaymentDetails } from './PaymentDetails';
 import { ResultHeadline } from './ResultHeadline';
@@ -19,11 +26,23 @@ export function ReversedResult({
   onDone,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  // After a machine reversal, the driver may pay in cash or leave.
+  const { data: session } = useApiQuery(
+    'getSession',
+    { params: { id: String(payment.sessionId) } },
+    {
+      enabled: useIsScreenActive() && reason === 'machine',
+      refetchInterval: POLL_INTERVAL_MS,
+      gcTime: 0,
+    }
+  );
+  const isFeeUnpaid =
+    reason === 'machine' && !(session && findSessionError(session));
   const refundState = (payment.netYen > 0 && payment.refundStatus) || 'none';
   return (
     <Screen
       footer={
-        reason === 'machine' ? (
+        isFeeUnpaid ? (
           <RetryActions onRetry={onRetry} onDone={onDone} />
         ) : (
           <Button label={t('common.done')} onPress={onDone} />
@@ -37,7 +56,7 @@ export function ReversedResult({
         amountYen={payment.netYen}
         isVoid
       />
-      {reason === 'machine' && (
+      {isFeeUnpaid && (
         <AppText color="warning" isBold isCentered>
           {t('checkout.result.feeUnpaid')}
         </AppText>
