@@ -45,10 +45,14 @@ export function usePagedApiQuery<Name extends PagedRouteName>(
     queryFn: ({ pageParam, signal }) =>
       apiClient.request(
         name,
-        { ...request, query: { ...request.query, cursor: pageParam } },
+        {
+          ...request,
+          query: { ...request.query, cursor: pageParam ?? undefined },
+        },
         signal
       ),
-    initialPageParam: undefined as string | undefined,
+    // A persisted query is restored from JSON, which has no undefined.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
   });
   const items = useMemo(

@@ -107,6 +107,24 @@ test('offline, the list stays and cancelling and booking are disabled', async ()
   ).toBeDisabled();
 });
 
+test('an offline launch shows the stored list, which is refreshed on reconnection', async () => {
+  const { api, device, relaunch } = await openReservations({
+    handlers: { listReservations: () => buildList([RESERVATION]) },
+  });
+  await advanceTime(2000);
+  await applyChange(() => device.update({ isOnline: false }));
+
+  await relaunch();
+  await press('Reserve');
+  expect(screen.getByText('16:00–18:00')).toBeOnTheScreen();
+  expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
+
+  api.handlers.listReservations = ({ query }) =>
+    query.cursor ? 'invalid_request' : buildList([]);
+  await applyChange(() => device.update({ isOnline: true }));
+  expect(screen.getByText('No upcoming reservations')).toBeOnTheScreen();
+});
+
 test('the second tap of a double tap on Cancel does not confirm the cancellation', async () => {
   const app = await openCancellation();
   await advanceTime(300);

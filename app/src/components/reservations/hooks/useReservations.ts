@@ -11,6 +11,7 @@ import {
   type PagedQuery,
 } from '../../../hooks/usePagedApiQuery';
 import { useTickingTime } from '../../../hooks/useServerTime';
+import { PERSISTED_QUERY_OPTIONS } from '../../../providers/QueryProvider';
 
 /** No event reports an arrival or a no-show. */
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
@@ -23,7 +24,12 @@ export function useReservations(): PagedQuery<'listReservations'> & {
   const pagedQuery = usePagedApiQuery(
     'listReservations',
     { query: {} },
-    { enabled: useIsScreenActive(), refetchInterval: REFRESH_INTERVAL_MS }
+    {
+      // A driver who arrives without a signal still needs the stall number.
+      ...PERSISTED_QUERY_OPTIONS,
+      enabled: useIsScreenActive(),
+      refetchInterval: REFRESH_INTERVAL_MS,
+    }
   );
   const { query, items, loadNextPage } = pagedQuery;
   const oldestStartMs = toEpochMs(items.at(-1)?.startAt ?? 0);
