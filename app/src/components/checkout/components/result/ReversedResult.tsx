@@ -62,6 +62,7 @@ export function ReversedResult({
         </AppText>
       )}
       <Banner
+        tone={refundState === 'failed' ? 'warning' : 'accent'}
         title={t(`checkout.refund.${refundState}`, {
           amount: formatYen(payment.netYen),
         })}
