@@ -155,6 +155,15 @@ export default [
     rules: {
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression:has(Property[key.name=flexWrap]) ObjectExpression:has(> Property[key.name=flexGrow]) > Property[key.name=flexShrink][value.value>0]',
+          message:
+            'On a phone this item does not wrap. Use wrappingItemStyle from theme.ts.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {
