@@ -5,7 +5,6 @@ import { buildSignedInStorage } from '../../appFakes/buildSignedInStorage';
 import { FakeDevice, type DeviceSettings } from '../../appFakes/FakeDevice';
 import { createBrowserServices } from './createBrowserServices';
 import { createFakeTextViews } from './createFakeTextViews';
-import { disableNativeDriver } from './disableNativeDriver';
 import { DEVICE_SETTINGS_KEY, LAUNCH_ACCOUNT_KEY } from './PhoneControls';
 
 const launchAccount = JSON.parse(
@@ -59,7 +58,6 @@ function setForeground(isForeground: boolean): void {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-disableNativeDriver();
 window.phoneControls = { device, setForeground };
 document.documentElement.lang = device.state.languageTag;
 createRoot(document.getElementById('root')!).render(
