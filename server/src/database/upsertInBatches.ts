@@ -8,13 +8,17 @@ export async function upsertInBatches<Row>(
   keyColumns: readonly ColumnName<Row>[],
   rows: readonly Row[]
 ): Promise<void> {
+  const statements: Promise<void>[] = [];
   let offset = 0;
   while (offset < rows.length) {
     const batchSize = Math.min(
       MAX_BATCH_SIZE,
       2 ** Math.floor(Math.log2(rows.length - offset))
     );
-    await table.upsert(keyColumns, rows.slice(offset, offset + batchSize));
+    statements.push(
+      table.upsert(keyColumns, rows.slice(offset, offset + batchSize))
+    );
     offset += batchSize;
   }
+  await Promise.all(statements);
 }

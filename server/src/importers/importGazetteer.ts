@@ -103,7 +103,8 @@ export async function importGazetteer(
     yield [...batch.values()];
   }
   // The stream reads ahead, so a batch is parsed while the database writes the previous one.
-  for await (const records of Readable.from(readBatches())) {
+  const batches = Readable.from(readBatches(), { highWaterMark: 2 });
+  for await (const records of batches) {
     result.changedCount += await saveRecords(store, records);
     onProgress(result.rowCount);
   }

@@ -38,25 +38,24 @@ export async function saveGazetteerEntries(
   const replacedIds = changedEntries
     .map(({ id }) => id)
     .filter((id) => storedById.has(id));
-  await upsertInBatches(gazetteerEntries, ['id'], changedEntries);
-  if (replacedIds.length > 0) {
-    await gazetteerKeys.delete({ entryId: { in: replacedIds } });
-  }
-  await upsertInBatches(
-    gazetteerKeys,
-    ['entryId', 'searchKey'],
-    changedEntries.flatMap(
-      ({ id, searchKeys, kind, prefectureCode, lat, lng }) =>
-        searchKeys.map((searchKey) => ({
-          entryId: id,
-          searchKey,
-          kind,
-          prefectureCode,
-          lat,
-          lng,
-        }))
-    )
+  const keys = changedEntries.flatMap(
+    ({ id, searchKeys, kind, prefectureCode, lat, lng }) =>
+      searchKeys.map((searchKey) => ({
+        entryId: id,
+        searchKey,
+        kind,
+        prefectureCode,
+        lat,
+        lng,
+      }))
   );
+  // The statements share a round trip, and run in this order.
+  await Promise.all([
+    upsertInBatches(gazetteerEntries, ['id'], changedEntries),
+    replacedIds.length > 0 &&
+      gazetteerKeys.delete({ entryId: { in: replacedIds } }),
+    upsertInBatches(gazetteerKeys, ['entryId', 'searchKey'], keys),
+  ]);
   return changedEntries.length;
 }
 
