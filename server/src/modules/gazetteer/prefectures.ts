@@ -43,7 +43,7 @@ export function findLeadingPrefecture(text: string): Prefecture | undefined {
   return PREFECTURES.find(({ name }) => text.startsWith(name));
 }
 
-export function getShortName({ name }: Prefecture): string {
+function getShortName({ name }: Prefecture): string {
   return name.replace(/[都府県]$/, '');
 }
 
