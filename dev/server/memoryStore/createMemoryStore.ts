@@ -41,7 +41,9 @@ export function createMemoryStore(): Store {
       const snapshot = { ...rowsByTable };
       try {
         return await operation(
-          createTableFactory(async (statement) => statement())
+          createTableFactory(async (statement) => statement()),
+          // There is no round trip to save.
+          () => {}
         );
       } catch (error) {
         rowsByTable = snapshot;

@@ -7,6 +7,8 @@ export type Tables = { readonly [Name in TableName]: Table<RowTypes[Name]> };
 export interface Transaction extends Tables {
   /** Runs callback once the transaction has committed, and never after a rollback. */
   afterCommit(callback: () => void): void;
+  /** Commits in the round trip of the statements that are already started, unless one fails. None may follow. */
+  commitEarly(): void;
 }
 
 export interface Store extends Tables {
@@ -20,7 +22,10 @@ export type TableFactory = (name: TableName) => Table<Record<string, unknown>>;
 
 /** Runs operation atomically on the tables that its factory creates. */
 export type TransactionRunner = <Result>(
-  operation: (createTable: TableFactory) => Promise<Result>
+  operation: (
+    createTable: TableFactory,
+    commitEarly: Transaction['commitEarly']
+  ) => Promise<Result>
 ) => Promise<Result>;
 
 /** Exposes each table as a property, created on access because a transaction uses few of them. */
@@ -50,9 +55,12 @@ export function createStore(
     const callbacks: (() => void)[] = [];
     const afterCommit: Transaction['afterCommit'] = (callback) =>
       callbacks.push(callback);
-    const result = await runAtomically((createTransactionTable) =>
+    const result = await runAtomically((createTransactionTable, commitEarly) =>
       operation(
-        Object.assign(createTables(createTransactionTable), { afterCommit })
+        Object.assign(createTables(createTransactionTable), {
+          afterCommit,
+          commitEarly,
+        })
       )
     );
     callbacks.forEach((callback) => callback());

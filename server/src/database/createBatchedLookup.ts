@@ -3,14 +3,17 @@ import type { Tables } from './Store';
 import { matchAny, type ColumnName, type Where } from './Table';
 import type { RowTypes, TableName } from './tables';
 
+/** From this size on, the query's fixed cost is a small part of each lookup. */
+const SUFFICIENT_KEY_COUNT = 10;
+
 interface Batch<Row> {
   keys: Set<string>;
   rowsByKey: Promise<Map<unknown, Row>>;
 }
 
 /**
- * Returns a function that finds a row by keyColumn, which must be unique. The lookups of one turn of the event loop
- * share a query. Nothing is cached: the query starts after every one of them, so it sees each earlier commit.
+ * Returns a function that finds a row by keyColumn, which must be unique. Lookups share a query, which starts after
+ * a turn of the event loop that adds no key. Nothing is cached, so each lookup sees every earlier commit.
  */
 export function createBatchedLookup<
   Name extends TableName,
@@ -30,7 +33,11 @@ export function createBatchedLookup<
     tables: Tables,
     keys: Set<string>
   ): Promise<Map<unknown, Row>> {
-    await setImmediate();
+    let keyCount: number;
+    do {
+      keyCount = keys.size;
+      await setImmediate();
+    } while (keys.size > keyCount && keys.size < SUFFICIENT_KEY_COUNT);
     openBatches.delete(tables);
     const rows = await tables[tableName].findMany(
       { [keyColumn]: matchAny([...keys]) } as Where<RowTypes[Name]>,

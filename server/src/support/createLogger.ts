@@ -38,7 +38,7 @@ export function createLogger(
 export function createBufferedStdout(): DestinationStream {
   const stdout = pino.destination({
     sync: true,
-    minLength: 8192,
+    minLength: 4096,
     periodicFlush: 100,
   });
   process.once('exit', () => stdout.flushSync());

@@ -113,6 +113,24 @@ describeStores((fixture) => {
     expect(await fixture.store.users.count({})).toBe(0);
   });
 
+  test('commitEarly commits the statements that are started with it, or none when one fails', async () => {
+    const insertRows = (rows) =>
+      fixture.store.runTransaction(({ users, commitEarly }) => {
+        const writes = Promise.all(rows.map((row) => users.insert(row)));
+        commitEarly();
+        return writes;
+      });
+    const [first, second] = [buildUserRow(), buildUserRow()];
+
+    await expect(insertRows([first, first, second])).rejects.toThrow(
+      ConstraintConflictError
+    );
+    expect(await fixture.store.users.count({})).toBe(0);
+
+    await insertRows([first, second]);
+    expect(await fixture.store.users.count({})).toBe(2);
+  });
+
   if (fixture.storage === 'postgres') {
     test('refuses a statement that starts after its transaction has ended', async () => {
       const { users } = await fixture.store.runTransaction(

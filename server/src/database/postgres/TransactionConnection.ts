@@ -4,6 +4,7 @@ import type { Connection } from './executeStatement';
 /** Begins a transaction on client. Statements that are started in one tick share a round trip, and run in that order. */
 export class TransactionConnection implements Connection {
   private readonly beginResult: Promise<unknown>;
+  private commitResult: Promise<void> | undefined;
   private hasWrite = false;
   private hasEnded = false;
 
@@ -26,7 +27,18 @@ export class TransactionConnection implements Connection {
     return this.sendStatement(statement);
   }
 
-  async commit(): Promise<void> {
+  /** Idempotent. */
+  commit(): Promise<void> {
+    this.commitResult ??= this.sendCommit();
+    return this.commitResult;
+  }
+
+  async rollBack(): Promise<void> {
+    this.hasEnded = true;
+    await this.sendStatement('rollback');
+  }
+
+  private async sendCommit(): Promise<void> {
     await this.beginResult;
     this.hasEnded = true;
     // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and no error.
@@ -36,11 +48,6 @@ export class TransactionConnection implements Connection {
         'The transaction was rolled back because operation ignored a failed statement'
       );
     }
-  }
-
-  async rollBack(): Promise<void> {
-    this.hasEnded = true;
-    await this.sendStatement('rollback');
   }
 
   private sendStatement(

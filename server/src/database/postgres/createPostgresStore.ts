@@ -12,7 +12,9 @@ export function createPostgresStore(pool: pg.Pool): Store {
       let shouldDiscardClient = false;
       try {
         const result = await operation(
-          (name) => new PostgresTable(connection, name)
+          (name) => new PostgresTable(connection, name),
+          // A failed statement or the commit below reports the error.
+          () => connection.commit().catch(() => null)
         );
         await connection.commit();
         return result;

@@ -67,10 +67,12 @@ function issueFirstToken(
       { userId, authSessionId: credentialId, methodId, ticketIds },
       now
     );
-    const [, token] = await Promise.all([
+    const writes = Promise.all([
       startSeries(transaction, series),
       issueLatestToken(transaction, config.secretKey, series, position, now),
     ]);
+    transaction.commitEarly();
+    const [, token] = await writes;
     return token;
   });
 }
