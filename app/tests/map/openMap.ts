@@ -32,6 +32,7 @@ export function buildLot(fields = {}) {
     sessionFeeCap: null,
     graceMinutes: null,
     earnsPoints: true,
+    isListed: true,
     ticketOffers: [],
     updatedAt: '2027-02-01T05:00:00.000Z',
     ...fields,

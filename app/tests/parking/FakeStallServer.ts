@@ -21,6 +21,7 @@ const LOT = {
   status: 'vacant',
   appPayable: true,
   earnsPoints: true,
+  isListed: true,
   distanceMeters: 40,
   feeRules: [
     {

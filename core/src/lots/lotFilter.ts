@@ -7,13 +7,17 @@ export interface LotFilter {
   reservable?: boolean;
 }
 
-export type FilterableLot = Pick<Lot, 'type' | 'status' | 'reservable'>;
+export type FilterableLot = Pick<
+  Lot,
+  'type' | 'status' | 'reservable' | 'isListed'
+>;
 
 export function matchesLotFilter(
   lot: FilterableLot,
   { type, availableNow, reservable }: LotFilter
 ): boolean {
   return (
+    lot.isListed &&
     (!type || type.includes(lot.type)) &&
     (!availableNow || lot.status === 'vacant' || lot.status === 'crowded') &&
     (!reservable || lot.reservable)

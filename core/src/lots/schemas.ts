@@ -52,6 +52,7 @@ export const lotInputSchema = z
     sessionFeeCap: sessionFeeCapSchema.nullable().default(null),
     graceMinutes: z.int().min(0).max(1440).nullable().default(null),
     earnsPoints: z.boolean().default(true),
+    isListed: z.boolean().default(true),
     ticketOffers: z.array(ticketOfferSchema).max(10).default([]),
   })
   .refine((lot) => !hasOverlappingRules(lot.feeRules), {
@@ -88,6 +89,8 @@ export const lotSchema = z.object({
   sessionFeeCap: sessionFeeCapSchema.nullable(),
   graceMinutes: z.int().nullable(),
   earnsPoints: z.boolean(),
+  /** When false, no search returns the lot. Requests that name its id still work. */
+  isListed: z.boolean(),
   /** The tickets that a partner facility issues. */
   ticketOffers: z.array(ticketOfferSchema),
   updatedAt: timestampSchema,

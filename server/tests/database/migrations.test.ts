@@ -29,10 +29,10 @@ describe('an empty database', () => {
   });
 });
 
-describe('a database with cash reports', () => {
+describe('a database with a lot and its cash reports', () => {
   const database = setUpEmptyDatabase();
 
-  test("0009 gives each report its parking session's amount", async () => {
+  test("0009 gives each report its parking session's amount, and 0010 keeps the lot listed", async () => {
     const { pool } = database;
     await pool.query(Object.values(MIGRATIONS).slice(0, 8).join(''));
     await pool.query(`
@@ -46,12 +46,15 @@ describe('a database with cash reports', () => {
       insert into machine_events
       values ('lot', 'a', 'cash', '1', now()), ('lot', 'b', 'cash', '2', now()), ('lot', 'c', 'entry', '2', now())`);
 
-    await pool.query(MIGRATIONS['0009_cash_amounts']);
+    await pool.query(Object.values(MIGRATIONS).slice(8).join(''));
 
     const { rows } = await pool.query(
       'select gross_yen from machine_events order by event_id'
     );
     expect(rows.map((row) => row.gross_yen)).toEqual([220, 440, null]);
+    expect((await pool.query('select is_listed from lots')).rows).toEqual([
+      { is_listed: true },
+    ]);
   });
 });
 

@@ -7,6 +7,7 @@ import gazetteer from './0006_gazetteer';
 import socketAdapter from './0007_socket_adapter';
 import paymentStatusIndex from './0008_payment_status_index';
 import cashAmounts from './0009_cash_amounts';
+import unlistedLots from './0010_unlisted_lots';
 
 /** SQL by migration name. Released migrations are never edited: add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0007_socket_adapter': socketAdapter,
   '0008_payment_status_index': paymentStatusIndex,
   '0009_cash_amounts': cashAmounts,
+  '0010_unlisted_lots': unlistedLots,
 };

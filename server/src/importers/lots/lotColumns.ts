@@ -73,6 +73,7 @@ const DEFINITIONS: Record<LotColumn['group'], Record<string, ColumnDefinition>> 
     reservable: [parseBoolean, 'reservable', '予約', '予約可', '予約可否'],
     reservableStallNos: [parseStallNos, 'reservable_stall_nos', '予約車室'],
     earnsPoints: [parseBoolean, 'earns_points', 'ポイント付与'],
+    isListed: [parseBoolean, 'is_listed', 'listed', '地図掲載'],
     graceMinutes: [allowNull(parseMinutes), 'grace_minutes', '無料時間'],
   },
   cap: {

@@ -119,6 +119,12 @@ export function createTownEntry(
 
 /** A name's first word is often a brand, so the rest of it is a key too. */
 export function createLotEntry(lot: LotRow): GazetteerEntryRow {
+  const names = [
+    lot.name,
+    lot.nameKana,
+    lot.nameEn,
+    /\s(.+)/.exec(lot.name)?.[1] ?? null,
+  ];
   return {
     id: `lot:${lot.id}`,
     kind: 'lot',
@@ -130,11 +136,6 @@ export function createLotEntry(lot: LotRow): GazetteerEntryRow {
     lat: lot.lat,
     lng: lot.lng,
     lotId: lot.id,
-    searchKeys: toSearchKeys([
-      lot.name,
-      lot.nameKana,
-      lot.nameEn,
-      /\s(.+)/.exec(lot.name)?.[1] ?? null,
-    ]),
+    searchKeys: lot.isListed ? toSearchKeys(names) : [],
   };
 }

@@ -147,9 +147,19 @@ export class LotIndex {
       );
   }
 
-  private getCategory({ type, status, reservable }: Lot): FilterableLot {
-    const key = `${type}:${status}:${reservable}`;
-    const category = this.categories.get(key) ?? { type, status, reservable };
+  private getCategory({
+    type,
+    status,
+    reservable,
+    isListed,
+  }: Lot): FilterableLot {
+    const key = `${type}:${status}:${reservable}:${isListed}`;
+    const category = this.categories.get(key) ?? {
+      type,
+      status,
+      reservable,
+      isListed,
+    };
     this.categories.set(key, category);
     return category;
   }

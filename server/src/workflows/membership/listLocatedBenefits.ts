@@ -34,17 +34,22 @@ function locateBenefits(
   });
 }
 
+/** Reads more and more benefits, until it has minCount that belong to no unlisted facility, or every one. */
 async function listBenefitsById(
-  { store }: ServerContext,
-  count: number
+  context: ServerContext,
+  minCount: number,
+  readCount = minCount
 ): Promise<LocatedBenefit[]> {
-  const benefits = await listBenefits(store, {}, count);
-  return locateBenefits(
-    benefits,
-    await store.lots.findMany({
-      id: { in: benefits.flatMap(({ lotId }) => lotId ?? []) },
-    })
-  );
+  const rows = await listBenefits(context.store, {}, readCount);
+  const facilities = await context.store.lots.findMany({
+    id: { in: rows.flatMap(({ lotId }) => lotId ?? []) },
+    isListed: true,
+  });
+  const lotIds = new Set([null, ...facilities.map(({ id }) => id)]);
+  const benefits = rows.filter(({ lotId }) => lotIds.has(lotId));
+  return benefits.length < minCount && rows.length === readCount
+    ? listBenefitsById(context, minCount, readCount * 2)
+    : locateBenefits(benefits, facilities);
 }
 
 /** Reads the benefits of more and more facilities, until it has minCount benefits or every one. */

@@ -1,0 +1,3 @@
+export default `
+alter table lots add is_listed boolean not null default true;
+`;
